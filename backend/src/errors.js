@@ -1,0 +1,38 @@
+import { ERROR_CODES } from '@margenda/shared/errors.js';
+import { DrizzleQueryError } from 'drizzle-orm';
+
+const LOGGED_QUERY_LENGTH = 200;
+const REFUSALS = ['ER_ACCESS_DENIED_ERROR', 'ER_DBACCESS_DENIED_ERROR', 'ER_BAD_DB_ERROR'];
+
+/** A refusal that the app is meant to see. `details` are added to the answer. */
+export class ApiError extends Error {
+  constructor(status, code, message, details = {}) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** Also the answer for what a member may not see, so that the two cannot be told apart. */
+export const notFound = () => new ApiError(404, ERROR_CODES.notFound, 'Not found.');
+
+export const invalidRequest = (message) => new ApiError(400, ERROR_CODES.invalidRequest, message);
+
+export const sessionExpired = () =>
+  new ApiError(401, ERROR_CODES.sessionExpired, 'The session has ended. Sign in again.');
+
+/** A problem that the administration can put right. Its message says how, and needs no stack. */
+export class SetupError extends Error {}
+
+/** A text that is safe to log. A failed query quotes its parameters, which may hold a note. */
+export function describeError(error) {
+  if (error instanceof SetupError) return error.message;
+  const isQueryError = error instanceof DrizzleQueryError;
+  const { code = 'a closed connection', fatal } = isQueryError ? error.cause : error;
+  if (fatal || REFUSALS.includes(code)) {
+    return `The database cannot be reached (${code}). Check that it runs, and check DATABASE_URL.`;
+  }
+  if (!isQueryError) return error.stack ?? String(error);
+  return `The database failed with ${code} on: ${error.query.slice(0, LOGGED_QUERY_LENGTH)}`;
+}
