@@ -25,14 +25,22 @@ export const sessionExpired = () =>
 /** A problem that the administration can put right. Its message says how, and needs no stack. */
 export class SetupError extends Error {}
 
+const driverErrorOf = (error) => (error instanceof DrizzleQueryError ? error.cause : error);
+
+export function isDatabaseUnreachable(error) {
+  const { code, fatal } = driverErrorOf(error);
+  return Boolean(fatal) || REFUSALS.includes(code);
+}
+
 /** A text that is safe to log. A failed query quotes its parameters, which may hold a note. */
 export function describeError(error) {
   if (error instanceof SetupError) return error.message;
-  const isQueryError = error instanceof DrizzleQueryError;
-  const { code = 'a closed connection', fatal } = isQueryError ? error.cause : error;
-  if (fatal || REFUSALS.includes(code)) {
+  const { code = 'a closed connection' } = driverErrorOf(error);
+  if (isDatabaseUnreachable(error)) {
     return `The database cannot be reached (${code}). Check that it runs, and check DATABASE_URL.`;
   }
-  if (!isQueryError) return error.stack ?? String(error);
-  return `The database failed with ${code} on: ${error.query.slice(0, LOGGED_QUERY_LENGTH)}`;
+  if (error instanceof DrizzleQueryError) {
+    return `The database failed with ${code} on: ${error.query.slice(0, LOGGED_QUERY_LENGTH)}`;
+  }
+  return error.stack ?? String(error);
 }

@@ -25,8 +25,12 @@ export const councilQueries = (db) => ({
     }
   },
 
+  async findDocument(id) {
+    const [document] = await db.select().from(documents).where(eq(documents.id, id));
+    return document;
+  },
+
   listDocuments: () => db.select().from(documents),
-  findDocuments: (ids) => db.select().from(documents).where(inArray(documents.id, ids)),
   saveDocuments: (rows) => upsertAll(db, documents, rows),
   deleteDocuments: (ids) => deleteAll(db, documents, ids),
 

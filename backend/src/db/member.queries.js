@@ -52,6 +52,9 @@ export const memberQueries = (db) => ({
 
   addFailedLogin: (failure) => db.insert(failedLogins).values(failure),
 
+  deleteFailedLoginsOf: (usernameHash) =>
+    db.delete(failedLogins).where(eq(failedLogins.usernameHash, usernameHash)),
+
   deleteFailedLoginsUntil: (time) =>
     db.delete(failedLogins).where(lte(failedLogins.failedAt, time)),
 });

@@ -4,7 +4,7 @@ import { sha256 } from '../sha256.js';
 import { EVERYONE, audiencesOf, isFor, memberAudience } from './audiences.js';
 
 /** What these audiences see of an entry. Neither a list of ids nor a gap hints at the rest. */
-export function visibleParts(parts, audiences) {
+function visibleParts(parts, audiences) {
   const allowed = parts.filter((part) => isFor(part, audiences));
   const recordsIn = (list) => allowed.filter((part) => part.list === list).map((one) => one.record);
   const documentIds = new Set(recordsIn('documents').map(({ id }) => id));
@@ -63,4 +63,16 @@ export function stampFor(member, entry) {
   // Stamps are kept in the order in which they were made.
   const { changeNumber = 0, changedAt } = own.at(-1) ?? {};
   return { isVisible: own.some(({ hash }) => hash !== null), changeNumber, changedAt };
+}
+
+/** The records of an entry as they travel to this member. */
+export function partsSeenBy(member, entry) {
+  const additions = {
+    bodies: { isMember: member.bodyIds.includes(entry.id) },
+    meetings: { updatedAt: stampFor(member, entry).changedAt },
+  };
+  return visibleParts(entry.parts, audiencesOf(member)).map(({ list, record }) => ({
+    list,
+    record: { ...record, ...additions[list] },
+  }));
 }

@@ -1,15 +1,8 @@
 import { COUNCIL_LISTS, byId, recordIdOf } from '../rules/council.js';
 import { findChangedViews, restamp } from '../rules/entries.js';
+import { memberRowsOf } from '../rules/members.js';
 import { buildFeed } from '../rules/visibility.js';
 import { sha256 } from '../sha256.js';
-
-const WITHDRAWN = {
-  groupId: null,
-  groupName: null,
-  bodyIds: [],
-  isWithdrawn: true,
-  passwordHash: null,
-};
 
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
@@ -52,28 +45,9 @@ async function saveRecords(writer, council) {
   }
 }
 
-function memberRowsOf(council, stored) {
-  const groups = byId(council.groups);
-  const bodies = byId(council.bodies);
-  const rows = new Map();
-  for (const member of stored.values()) rows.set(member.username, { ...member, ...WITHDRAWN });
-  for (const { username, name, groupId, bodyIds } of council.members) {
-    rows.set(username, {
-      username,
-      name,
-      groupId: groups.get(groupId)?.id ?? null,
-      groupName: groups.get(groupId)?.name ?? null,
-      bodyIds: [...new Set(bodyIds)].filter((id) => bodies.has(id)).sort(),
-      isWithdrawn: false,
-      passwordHash: stored.get(username)?.passwordHash ?? null,
-    });
-  }
-  return [...rows.values()];
-}
-
 async function saveMembers(writer, council) {
   const stored = new Map((await writer.listMembers()).map((member) => [member.username, member]));
-  const changed = memberRowsOf(council, stored).filter(
+  const changed = memberRowsOf(council, [...stored.values()]).filter(
     (member) => !isSame(member, stored.get(member.username)),
   );
   await writer.saveMembers(changed);

@@ -25,7 +25,7 @@ export async function isRightPassword(password, passwordHash, cost) {
   return false;
 }
 
-/** Also signs the member out everywhere. */
+/** Also signs the member out everywhere, and lets them in again if they had guessed too often. */
 export async function setPassword(store, typedUsername, password, cost = PASSWORD_COST) {
   if (password.length < MIN_PASSWORD_LENGTH || password.length > MAX_PASSWORD_LENGTH) {
     throw new SetupError(
@@ -41,6 +41,7 @@ export async function setPassword(store, typedUsername, password, cost = PASSWOR
     }
     await writer.saveMembers([{ ...member, passwordHash }]);
     await writer.deleteSessionsOf(username);
+    await writer.deleteFailedLoginsOf(sha256(username));
   });
 }
 
