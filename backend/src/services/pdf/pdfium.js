@@ -16,9 +16,11 @@ export async function startPdfium() {
   const api = await init({ printErr: () => undefined });
   api.PDFiumExt_Init();
   const runtime = api.pdfium;
+  // The same functions without the wrappers that convert text, which are slow for each glyph.
+  const direct = runtime.wasmExports;
 
-  const rectangle = runtime.wasmExports.malloc(4 * WORD_BYTES);
-  const fileAccess = runtime.wasmExports.malloc(3 * WORD_BYTES);
+  const rectangle = direct.malloc(4 * WORD_BYTES);
+  const fileAccess = direct.malloc(3 * WORD_BYTES);
   const readBlock = runtime.addFunction(
     (descriptor, position, target, length) =>
       Number(readSync(descriptor, runtime.HEAPU8, target, length, position) === length),
@@ -49,8 +51,12 @@ export async function startPdfium() {
   function readGlyphs(page) {
     const text = api.FPDFText_LoadPage(page);
     const glyphs = Array.from({ length: api.FPDFText_CountChars(text) }, (_, index) => {
-      api.FPDFText_GetLooseCharBox(text, index, rectangle);
-      return { code: api.FPDFText_GetUnicode(text, index), box: readRectangle() };
+      direct.FPDFText_GetLooseCharBox(text, index, rectangle);
+      return {
+        code: direct.FPDFText_GetUnicode(text, index),
+        angle: direct.FPDFText_GetCharAngle(text, index),
+        box: readRectangle(),
+      };
     });
     api.FPDFText_ClosePage(text);
     return glyphs;
