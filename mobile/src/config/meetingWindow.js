@@ -1,0 +1,16 @@
+import { addMonths } from 'date-fns/addMonths';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subMonths } from 'date-fns/subMonths';
+
+/**
+ * The instants between which meetings are listed, and the start of today.
+ * The past is counted from the last sync, so that a tablet clock that runs ahead hides nothing.
+ */
+export function meetingWindow({ retentionMonths, futureMonths }, { now, lastSyncedAt }) {
+  return {
+    from: startOfDay(subMonths(lastSyncedAt ?? now, retentionMonths)).toISOString(),
+    today: startOfDay(now).toISOString(),
+    to: endOfDay(addMonths(now, futureMonths)).toISOString(),
+  };
+}

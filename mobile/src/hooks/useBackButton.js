@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isActive`, Android's Back button calls `onBack` and does not leave the screen. */
+export function useBackButton(isActive, onBack) {
+  const goBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isActive || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}

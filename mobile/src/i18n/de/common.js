@@ -1,0 +1,23 @@
+export default {
+  appName: 'Margenda',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  done: 'Fertig',
+  loading: 'Wird geladen',
+  menu: 'Menü',
+  nonPublic: 'Nichtöffentlich',
+  retry: 'Erneut versuchen',
+  sections: {
+    home: 'Start',
+    meetings: 'Sitzungen',
+    search: 'Suche',
+    newDocuments: 'Neue Dokumente',
+    workflows: 'Aufgaben',
+    notes: 'Meine Notizen',
+    news: 'Aktuelles/Sammlung',
+    decisions: 'Beschlusskontrolle',
+    online: 'Online-Funktionen',
+    settings: 'Einstellungen',
+  },
+};

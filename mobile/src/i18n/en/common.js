@@ -1,0 +1,23 @@
+export default {
+  appName: 'Margenda',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  loading: 'Loading',
+  menu: 'Menu',
+  nonPublic: 'Non-public',
+  retry: 'Retry',
+  sections: {
+    home: 'Home',
+    meetings: 'Meetings',
+    search: 'Search',
+    newDocuments: 'New Documents',
+    workflows: 'Workflows',
+    notes: 'My notes',
+    news: 'News/Collection',
+    decisions: 'Decision Tracking',
+    online: 'Online Functions',
+    settings: 'Settings',
+  },
+};

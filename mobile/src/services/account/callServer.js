@@ -1,0 +1,47 @@
+import axios from 'axios';
+import { SECOND } from '../../config/time.js';
+import { AppError } from '../AppError.js';
+
+const CALL_TIMEOUT = 30 * SECOND;
+
+// Both systems would otherwise keep answers in an unencrypted cache.
+export const NO_STORE = { 'Cache-Control': 'no-store' };
+
+/** Only the council's server answers with our JSON. A hotspot or a proxy in between does not. */
+function bodyOf({ status, data }) {
+  if (status === 204) return null;
+  const isJson = typeof data === 'object' && data !== null;
+  if (isJson && status === 200) return data;
+  if (isJson && status < 500 && typeof data.code === 'string') {
+    throw new AppError(data.code, { status, body: data });
+  }
+  throw new AppError('unreachable', { status });
+}
+
+/** One call. It fails with the server's code, or with `unreachable` or `cancelled`. */
+export async function callServer(clock, { signal, headers, ...request }) {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  // axios's own timeout means the whole call on Android but only silence on iOS.
+  const cancelTimer = clock.after(CALL_TIMEOUT, abort);
+  if (signal?.aborted) abort();
+  signal?.addEventListener('abort', abort);
+
+  let response;
+  try {
+    response = await axios.request({
+      ...request,
+      headers: { ...NO_STORE, ...headers },
+      signal: controller.signal,
+      maxRedirects: 0,
+      withCredentials: false,
+      validateStatus: null,
+    });
+  } catch (cause) {
+    throw new AppError(signal?.aborted ? 'cancelled' : 'unreachable', { cause });
+  } finally {
+    cancelTimer();
+    signal?.removeEventListener('abort', abort);
+  }
+  return bodyOf(response);
+}

@@ -1,0 +1,3 @@
+export function createStoreServices() {
+  return { storeWorker: { load() {}, start() {}, stop() {} } };
+}

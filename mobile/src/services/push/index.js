@@ -1,0 +1,3 @@
+export function createPushServices() {
+  return { pushWorker: { load() {}, start() {}, stop() {} } };
+}

@@ -1,0 +1,33 @@
+import { createLiveSlice } from './liveSlice.js';
+
+export const SYNC_SLICES = [
+  createLiveSlice('sync', {
+    isRunning: false,
+    // The server's time at the end of the last complete sync. Null until the first one ends.
+    lastSyncedAt: null,
+    // How the last run ended: done, cancelled, offline, heldForWifi, unreachable or failed.
+    outcome: null,
+    meetingCount: 0,
+    itemCount: 0,
+    documentCount: 0,
+    documentBytes: 0,
+  }),
+
+  createLiveSlice('downloads', {
+    doneCount: 0,
+    totalCount: 0,
+    doneBytes: 0,
+    totalBytes: 0,
+    isLowOnSpace: false,
+    // The first sync ran on mobile data, and its papers wait for the member's choice.
+    isAwaitingConsent: false,
+  }),
+
+  createLiveSlice('uploads', {
+    pendingNotes: 0,
+    pendingAnswers: 0,
+    refusedNotes: 0,
+    // Answers that expired or were refused, until the member has taken note.
+    failedAnswers: 0,
+  }),
+];

@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { App } from './src/components/shell/App.js';
+import { createRuntime } from './src/runtime.js';
+
+const routes = require.context('./app');
+
+/** Starts Margenda on the adapters that an entry point hands in. */
+export function startApp(adapters) {
+  const runtime = createRuntime(adapters);
+  preventAutoHideAsync().catch(runtime.services.reportProblem);
+  registerRootComponent(function Margenda() {
+    return <App runtime={runtime} context={routes} />;
+  });
+  return runtime;
+}
