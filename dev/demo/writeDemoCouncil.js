@@ -1,6 +1,5 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { drawPlan } from './drawing/drawPlan.js';
 import { drawReport } from './drawing/drawReport.js';
 import { drawScan } from './drawing/drawScan.js';

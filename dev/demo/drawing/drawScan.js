@@ -1,9 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-
 import { init } from '@embedpdf/pdfium';
 import { PNG } from 'pngjs';
-
 import { A4_PAGE, COLORS, FONTS, renderPdf } from './pdf.js';
 
 // A4 at 120 dots an inch.
@@ -32,8 +28,7 @@ function typeLetter(pdf, letter) {
 
 /** The pixels of a PDF's first page. The PDFium instance is dropped whole, with all it holds. */
 async function photograph(bytes) {
-  const wasmPath = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
-  const engine = await init({ wasmBinary: await readFile(wasmPath) });
+  const engine = await init({});
   engine.PDFiumExt_Init();
   const address = engine.pdfium.wasmExports.malloc(bytes.length);
   engine.pdfium.HEAPU8.set(bytes, address);

@@ -1,5 +1,4 @@
 import { buffer } from 'node:stream/consumers';
-
 import PDFDocument from 'pdfkit';
 
 export const FONTS = { body: 'Times-Roman', plain: 'Helvetica', bold: 'Helvetica-Bold' };

@@ -1,5 +1,4 @@
 import { crc32 } from 'node:zlib';
-
 import {
   BUDGET_INTRODUCTION,
   BUDGET_LINES,

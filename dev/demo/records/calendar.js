@@ -1,5 +1,4 @@
 import { addWeeks, lightFormat, parse } from 'date-fns';
-
 import { BODIES, CANCELLED_MEETING_ID } from '../content/bodies.js';
 import { MEMBERS } from '../content/town.js';
 

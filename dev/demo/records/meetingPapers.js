@@ -1,5 +1,4 @@
 import { format } from 'date-fns';
-
 import { EXCLUSION, SUMMONS, UNAPPROVED_MEETING_ID } from '../content/bodies.js';
 import { OFFICERS } from '../content/town.js';
 import { section } from './blocks.js';

@@ -1,5 +1,4 @@
 import { addHours } from 'date-fns';
-
 import { OPENING_ITEMS } from '../content/bodies.js';
 import { BUSINESS } from './business.js';
 import { agendaPaper, minutesPaper } from './meetingPapers.js';
