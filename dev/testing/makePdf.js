@@ -5,7 +5,7 @@ const A4 = [595, 842];
 const MARGIN = 50;
 const FONT_SIZE = 12;
 
-function addPage(pdf, { text = '', size = A4, rotate = 0, cropBox, userUnit }) {
+function addPage(pdf, { text = '', size = A4, rotate = 0, cropBox, userUnit, draw }) {
   pdf.addPage({ size, margin: 0 });
   Object.assign(
     pdf.page.dictionary.data,
@@ -20,12 +20,13 @@ function addPage(pdf, { text = '', size = A4, rotate = 0, cropBox, userUnit }) {
     width: right - left - 2 * MARGIN,
     height: top - bottom - MARGIN,
   });
+  draw?.(pdf);
 }
 
 /**
- * Makes a PDF with one page per entry: a text, or `{ text, size, rotate, cropBox, userUnit }`.
- * The text starts 50 points from the top left of the crop box. `options` go to pdfkit.
- * The same input gives the same bytes.
+ * Makes a PDF with a page per entry: a text, or `{ text, size, rotate, cropBox, userUnit, draw }`.
+ * The text starts 50 points from the top left of the crop box. `draw` is given pdfkit's document,
+ * which also takes the `options`. The same input gives the same bytes.
  */
 export function makePdf(pages, options = {}) {
   const pdf = new PDFDocument({

@@ -10,8 +10,9 @@ const MAX_THREADS = 8;
 // Each thread opens the file anew, which fewer pages than this do not repay.
 const SHORTEST_RANGE = 16;
 
+// A thread gets this long for up to so many pages. They usually take under a second.
 const PATIENCE_MS = 45_000;
-const PATIENCE_PER_PAGE_MS = 250;
+const PAGES_PER_PATIENCE = 200;
 
 /** Shares the pages after the first range evenly among the threads. */
 function laterRanges(pageCount, threads) {
@@ -37,7 +38,7 @@ export function createPdfReader({ patienceMs = PATIENCE_MS } = {}) {
   const whenThreadIsFree = pLimit(threads);
 
   async function runOnThread(task) {
-    const signal = AbortSignal.timeout(patienceMs + task.count * PATIENCE_PER_PAGE_MS);
+    const signal = AbortSignal.timeout(patienceMs * Math.ceil(task.count / PAGES_PER_PATIENCE));
     try {
       return await pool.run(task, { signal });
     } catch (error) {

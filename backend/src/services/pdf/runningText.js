@@ -54,5 +54,5 @@ export function joinLines(rawLines) {
     text += part + separator;
     return { start, end: start + part.length, box: line.box };
   });
-  return { text, lines };
+  return { text: text.trimEnd(), lines };
 }

@@ -62,7 +62,7 @@ export function planPublication(published, wanted, { source, now, withdrawnByCle
   const council = isImport ? keepUndecidedSecret(merged) : merged;
 
   const after = indexEntries(council);
-  const plan = { council, before, after, listed: listEntries(publication), now };
+  const plan = { council, before, after, listed: listEntries(publication), isImport, now };
   const checks = isImport ? CHECKS : [...CHECKS, ...SLIP_CHECKS];
   return { ...plan, problems: checks.flatMap((check) => check(plan)) };
 }

@@ -50,7 +50,11 @@ function checkSyntax(text) {
       throw refusal(`is not valid JSON at line ${line + 1}, column ${column + 1}: ${cause}`);
     },
   };
-  visit(text, visitor, DIALECT);
+  try {
+    visit(text, visitor, DIALECT);
+  } catch (error) {
+    throw error instanceof RangeError ? refusal('is nested too deeply') : error;
+  }
   return repeatedKeys;
 }
 

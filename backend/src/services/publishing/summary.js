@@ -18,7 +18,7 @@ function ownPart({ type, record }) {
 }
 
 /** What a planned publication does, as lists of `{ type, id, title }`. */
-export function summarize({ before, after, listed }) {
+export function summarize({ before, after, listed, isImport }) {
   const isNew = ({ name }) => !before.has(name);
   const isChanged = (entry) =>
     !isNew(entry) &&
@@ -26,6 +26,8 @@ export function summarize({ before, after, listed }) {
     !isDeepStrictEqual(ownPart(entry), ownPart(before.get(entry.name)));
   const isNewScan = ({ name, record }) =>
     record.hasText === false && record.checksum !== before.get(name)?.record.checksum;
+  // A mistyped id would otherwise leave the clerk believing that a paper is gone.
+  const isWithdrawnInVain = (entry) => !isImport && isNew(entry) && !after.has(entry.name);
 
   return {
     added: [...after.values()].filter(isNew).map(describe),
@@ -33,7 +35,7 @@ export function summarize({ before, after, listed }) {
     withdrawn: [...before.values()].filter(({ name }) => !after.has(name)).map(describe),
     madePublic: listNewlyPublic({ before, after }).map(describe),
     unsearchable: listed.filter(isNewScan).map(describe),
-    notFound: listed.filter((entry) => isNew(entry) && !after.has(entry.name)).map(describe),
+    notFound: listed.filter(isWithdrawnInVain).map(describe),
   };
 }
 
