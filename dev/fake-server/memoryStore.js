@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isTooOld } from '@margenda/backend/src/rules/changes.js';
 import { councilOf } from '@margenda/backend/src/rules/council.js';
 import { counterActions } from '@margenda/backend/src/rules/counter.js';
 import pLimit from 'p-limit';
@@ -26,6 +27,10 @@ const councilQueries = ({ records, documents, allowances }) => ({
 const feedQueries = ({ entries, answers }) => ({
   listHeads: async () => entries.rows,
   listHeadsAfter: async (number, limit) => firstAfter(entries.rows, number, limit),
+  countPartsAfter: async (number, from) =>
+    firstAfter(entries.rows, number)
+      .filter((entry) => !isTooOld(entry, from))
+      .reduce((total, entry) => total + entry.partCount, 0),
   findEntries: async (numbers) => numbers.map((changeNumber) => entries.find({ changeNumber })),
   findEntry: async (type, id) => entries.find({ type, id }),
   saveEntries: async (rows) => entries.save(rows),

@@ -8,6 +8,7 @@ const DEFAULT_PORT = 3000;
 const HIGHEST_PORT = 65535;
 
 const namesDatabase = (address) => URL.canParse(address) && new URL(address).pathname.length > 1;
+const hasNoStrayPercent = (address) => !/%(?![0-9a-f]{2})/i.test(address);
 
 /** A folder that is not there yet is made when the first paper is published. */
 function canBeFolder(folder) {
@@ -30,8 +31,13 @@ const proxyAddress = z.union([
 const SETTINGS = {
   databaseUrl: {
     variable: 'DATABASE_URL',
-    expected: 'the address of a database, such as mysql://user:password@127.0.0.1:3306/margenda',
-    schema: z.url({ protocol: /^(mysql|mariadb)$/ }).refine(namesDatabase),
+    expected:
+      'the address of a database, such as mysql://user:password@127.0.0.1:3306/margenda, ' +
+      'with signs in the password percent-encoded',
+    schema: z
+      .url({ protocol: /^(mysql|mariadb)$/ })
+      .refine(namesDatabase)
+      .refine(hasNoStrayPercent),
   },
   filesDir: {
     variable: 'FILES_DIR',

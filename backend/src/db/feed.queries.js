@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, gte, inArray, isNull, or, sum } from 'drizzle-orm';
 import { upsertAll } from './bulk.js';
 import { changeCounter, feedEntries } from './schema.js';
 
@@ -20,6 +20,15 @@ export const feedQueries = (db) => ({
       .where(gt(feedEntries.changeNumber, changeNumber))
       .orderBy(feedEntries.changeNumber)
       .limit(limit),
+
+  async countPartsAfter(changeNumber, from) {
+    const isRecent = from && or(isNull(feedEntries.start), gte(feedEntries.start, from));
+    const [{ total }] = await db
+      .select({ total: sum(feedEntries.partCount) })
+      .from(feedEntries)
+      .where(and(gt(feedEntries.changeNumber, changeNumber), isRecent));
+    return Number(total);
+  },
 
   findEntries: (changeNumbers) =>
     db

@@ -54,9 +54,12 @@ export const noteBody = z.object({
   edits: z.record(text(MAX_ID_LENGTH), z.int().min(0)),
 });
 
+/** The comment as the database will give it back, so that a repeated answer equals the first. */
+const asStored = (comment) => comment?.trim().toWellFormed() || null;
+
 export const answerBody = z.object({
   response: z.enum(Object.values(TASK_RESPONSES).flat()),
-  comment: orNull(text(MAX_COMMENT_LENGTH)).transform((comment) => comment?.trim() || null),
+  comment: orNull(text(MAX_COMMENT_LENGTH)).transform(asStored),
   documentChecksum: checksum.nullable(),
 });
 

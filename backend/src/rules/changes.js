@@ -5,12 +5,13 @@ import { isOwnNote, isWithGroup, mayRead } from './notes.js';
 
 const removal = (type, id) => ({ removed: { type, id }, size: 1 });
 
+/** Instants and dates in ISO 8601 compare as text. */
+export const isTooOld = ({ start }, from) => Boolean(start && from) && start < from;
+
 export function entryChangeFor(member, head, { cursor, from }) {
   const { isVisible, changeNumber } = stampFor(member, head);
   const hasChanged = changeNumber > cursor.since;
-  // Instants and dates in ISO 8601 compare as text.
-  const isTooOld = Boolean(from && head.start) && head.start < from;
-  if (!isVisible || isTooOld) return hasChanged ? removal(head.type, head.id) : null;
+  if (!isVisible || isTooOld(head, from)) return hasChanged ? removal(head.type, head.id) : null;
   return hasChanged || cursor.isFullPass ? { entry: head, size: head.partCount } : null;
 }
 

@@ -12,9 +12,11 @@ function visibleParts(parts, audiences) {
   const namedDraftIds = new Set(recordsIn('items').map(({ draftId }) => draftId));
 
   // Even a public draft stays behind when only a hidden item names it: it would give that away.
+  const isMeeting = recordsIn('meetings').length > 0;
   const isReached = ({ list, record }) => {
     if (list === 'drafts') return namedDraftIds.has(record.id);
-    return record.parentType !== 'draft' || namedDraftIds.has(record.parentId);
+    if (isMeeting && record.parentType === 'draft') return namedDraftIds.has(record.parentId);
+    return true;
   };
 
   return allowed.filter(isReached).map(({ list, record }) => {

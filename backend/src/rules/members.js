@@ -17,7 +17,6 @@ export const memberIdOf = (username) => sha256(username).slice(0, MEMBER_ID_LENG
 /** The members as the council has them now. Those it no longer has lose all but their name. */
 export function memberRowsOf(council, storedMembers) {
   const groups = byId(council.groups);
-  const bodies = byId(council.bodies);
   const hashes = new Map(storedMembers.map((member) => [member.username, member.passwordHash]));
   const rows = new Map(storedMembers.map((one) => [one.username, { ...one, ...WITHDRAWN }]));
   for (const { username, name, groupId, bodyIds } of council.members) {
@@ -26,7 +25,7 @@ export function memberRowsOf(council, storedMembers) {
       name,
       groupId: groups.get(groupId)?.id ?? null,
       groupName: groups.get(groupId)?.name ?? null,
-      bodyIds: [...new Set(bodyIds)].filter((id) => bodies.has(id)).sort(),
+      bodyIds: [...new Set(bodyIds)].sort(),
       isWithdrawn: false,
       passwordHash: hashes.get(username) ?? null,
     });

@@ -48,7 +48,11 @@ export async function planPage(queries, { member, counter }, { cursor, from }) {
     size += change?.size ?? 0;
     const isFull = size >= PAGE_RECORDS || index + 1 === PAGE_RECORDS;
     if (isFull && number < counter.lastNumber) {
-      return { changes, hasMore: true, next: { ...cursor, position: number } };
+      return {
+        changes,
+        hasMore: true,
+        next: { ...cursor, position: number, done: cursor.done + size },
+      };
     }
   }
   return { changes, hasMore: false, next: upToDate(counter) };
@@ -87,8 +91,12 @@ async function buildPage(queries, { member, counter }, { cursor: given, from, no
   const cursor = full ? startOfFullPass(counter) : given;
   const { changes, hasMore, next } = await planPage(queries, { member, counter }, { cursor, from });
   const lists = await loadLists(queries, member, changes, now);
-  const { groupId, groupName } = member;
-  return { ...lists, full, hasMore, cursor: formatCursor(next), groupId, groupName };
+  const page = { ...lists, full, hasMore, groupId: member.groupId, groupName: member.groupName };
+  if (!hasMore) return { ...page, cursor: formatCursor(next), progress: 1 };
+
+  const total = cursor.total || (await queries.countPartsAfter(cursor.position, from));
+  const progress = next.done < total ? next.done / total : 1;
+  return { ...page, cursor: formatCursor({ ...next, total }), progress };
 }
 
 export function readSyncPage(store, session, request) {

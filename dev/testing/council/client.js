@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 export const PASSWORD = 'test-password';
+export const CHEAPEST_PASSWORD_COST = 4;
 
 /** One call. `body` is the parsed JSON of a JSON answer, and otherwise its bytes. */
 export async function callServer(url, path, { method = 'GET', token, body, headers } = {}) {

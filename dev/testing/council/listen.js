@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import express from 'express';
+import { allowPreview } from '../../allowPreview.js';
 import { createFaults } from '../../fake-server/faults.js';
 
 /** Serves `handle` on a free port, behind the fault switches and a record of the requests. */
@@ -15,7 +16,7 @@ export async function listen(handle) {
     next();
   }
 
-  const server = express().use(record, faults, handle).listen(0, '127.0.0.1');
+  const server = express().use(allowPreview, record, faults, handle).listen(0, '127.0.0.1');
   // On a busy machine a client could otherwise reuse a connection just as it is being closed.
   server.keepAliveTimeout = 0;
   await once(server, 'listening');

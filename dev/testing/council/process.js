@@ -9,11 +9,10 @@ import { resync } from '@margenda/backend/src/services/sync.service.js';
 import { listResponses } from '@margenda/backend/src/services/task.service.js';
 import { SERVER_VERSION } from '@margenda/shared/versions.js';
 import pLimit from 'p-limit';
+import { CHEAPEST_PASSWORD_COST } from './client.js';
 import { listen } from './listen.js';
 import { SERVERS } from './servers.js';
 import { writeFolder } from './writeFolder.js';
-
-const CHEAPEST_PASSWORD_COST = 4;
 
 const { kind = 'real', ...appOptions } = JSON.parse(process.argv[2]);
 const server = await SERVERS[kind]();
