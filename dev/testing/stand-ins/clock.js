@@ -22,6 +22,7 @@ export function createClockStandIn() {
 
   return {
     now: () => trueTime() + error,
+    uptime: trueTime,
 
     after(delay, callback) {
       const timer = { dueAt: trueTime() + delay, callback };

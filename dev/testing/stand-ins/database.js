@@ -28,7 +28,13 @@ const asNativeCall =
 export function createDatabaseStandIn(disk, platform) {
   const file = () => path.join(disk.folder, 'margenda.db');
   const allFiles = () => ['', '-wal', '-shm'].map((suffix) => file() + suffix).filter(existsSync);
-  const bind = (values) => values.map((value) => bindAs(platform, value));
+
+  // This library takes numbered parameters, such as ?1, only by name.
+  function bind(statement, values) {
+    const bound = values.map((value) => bindAs(platform, value));
+    if (!/\?\d/.test(statement)) return bound;
+    return Object.fromEntries(bound.map((value, index) => [index + 1, value]));
+  }
 
   return {
     exists: async () => existsSync(file()),
@@ -40,8 +46,12 @@ export function createDatabaseStandIn(disk, platform) {
       sqlite.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${key}'";`);
       return {
         exec: asNativeCall((script) => sqlite.exec(script)),
-        run: asNativeCall((statement, values) => sqlite.prepare(statement).run(bind(values))),
-        all: asNativeCall((statement, values) => sqlite.prepare(statement).all(bind(values))),
+        run: asNativeCall((statement, values) =>
+          sqlite.prepare(statement).run(bind(statement, values)),
+        ),
+        all: asNativeCall((statement, values) =>
+          sqlite.prepare(statement).all(bind(statement, values)),
+        ),
         close: asNativeCall(() => sqlite.close()),
       };
     }),

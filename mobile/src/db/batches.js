@@ -23,3 +23,32 @@ export async function insertRows(sql, rows, statementFor) {
     await sql.run(statementFor(Array(batch.length).fill(placeholders).join(',')), batch.flat());
   }
 }
+
+/** Inserts rows, or updates these columns where the `id` exists. Other columns keep their values. */
+export function upsertRows(sql, table, columns, rows) {
+  const names = columns.map((column) => `"${column}"`);
+  const updates = names
+    .filter((name) => name !== '"id"')
+    .map((name) => `${name} = excluded.${name}`);
+  return insertRows(
+    sql,
+    rows,
+    (values) =>
+      `INSERT INTO ${table} (${names}) VALUES ${values} ON CONFLICT (id) DO UPDATE SET ${updates}`,
+  );
+}
+
+/** Runs a statement whose one parameter is LISTED, and says how many rows it changed. */
+export async function runForListed(sql, statement, values) {
+  if (values.length === 0) return 0;
+  const { changes } = await sql.run(statement, [JSON.stringify(values)]);
+  return changes;
+}
+
+/** The values of a query's `id` column. They cross from the native side as one text. */
+export async function selectIds(sql, query, values) {
+  const { ids } = await sql.get(`SELECT json_group_array(id) AS ids FROM (${query})`, values);
+  return JSON.parse(ids);
+}
+
+export const idsOf = (records) => records.map((record) => record.id);

@@ -37,6 +37,8 @@ async function prepare(sql) {
   await sql.exec(`
     PRAGMA auto_vacuum = INCREMENTAL;
     PRAGMA journal_mode = WAL;
+    PRAGMA cache_size = -32000;
+    PRAGMA temp_store = MEMORY;
     PRAGMA foreign_keys = ON;`);
   await inTransaction(sql, () => migrate(sql));
 }
@@ -77,6 +79,9 @@ export function createDatabase({ database, onChange }) {
         connection = null;
         await closing?.close();
       }),
+
+    /** For work that writes often, and tells the screens once for many writes. */
+    announceChange: onChange,
 
     /** Runs `query(sql, ...args)` with no other statement in between. */
     read: (query, ...args) => withStatements((sql) => query(sql, ...args)),

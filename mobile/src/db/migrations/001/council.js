@@ -58,6 +58,7 @@ CREATE TABLE documents (
 );
 CREATE INDEX documentsByChecksum ON documents (checksum);
 CREATE INDEX documentsByStoredChecksum ON documents (storedChecksum);
+CREATE INDEX unreadyDocuments ON documents (id) WHERE storedChecksum IS NOT checksum;
 CREATE INDEX unseenDocuments ON documents (novelty) WHERE novelty IS NOT NULL;
 
 -- Which meeting, item, draft or news item lists which documents, in reading order.
@@ -70,11 +71,25 @@ CREATE TABLE documentLists (
 ) WITHOUT ROWID;
 CREATE INDEX documentListsByDocument ON documentLists (documentId);
 
+CREATE TRIGGER meetingLeaves AFTER DELETE ON meetings BEGIN
+  DELETE FROM items WHERE meetingId = old.id;
+  DELETE FROM documentLists WHERE ownerType = 'meeting' AND ownerId = old.id;
+END;
+CREATE TRIGGER itemLeaves AFTER DELETE ON items BEGIN
+  DELETE FROM documentLists WHERE ownerType = 'item' AND ownerId = old.id;
+END;
+CREATE TRIGGER draftLeaves AFTER DELETE ON drafts BEGIN
+  DELETE FROM documentLists WHERE ownerType = 'draft' AND ownerId = old.id;
+END;
+
 CREATE TABLE files (
   checksum TEXT PRIMARY KEY,
-  state TEXT NOT NULL, -- queued, downloading, done or failed
+  state TEXT NOT NULL, -- none, queued, downloading, done or failed
+  isEncrypted INTEGER NOT NULL DEFAULT 0,
+  sizeBytes INTEGER,   -- once done
   pageSizes TEXT       -- JSON [[width, height], ...] in points, once done
 );
+CREATE INDEX filesByState ON files (state, checksum);
 
 CREATE TABLE decisions (
   id TEXT PRIMARY KEY,
@@ -93,6 +108,9 @@ CREATE TABLE news (
   body TEXT,
   publishedAt TEXT NOT NULL
 );
+CREATE TRIGGER newsLeaves AFTER DELETE ON news BEGIN
+  DELETE FROM documentLists WHERE ownerType = 'news' AND ownerId = old.id;
+END;
 
 CREATE TABLE links (
   id TEXT PRIMARY KEY,
@@ -100,6 +118,13 @@ CREATE TABLE links (
   url TEXT NOT NULL,
   minServerVersion TEXT
 );
+
+-- What the tablet had when a full pass began, less what the pass has mentioned so far.
+CREATE TABLE unmentioned (
+  list TEXT NOT NULL,
+  id TEXT NOT NULL,
+  PRIMARY KEY (list, id)
+) WITHOUT ROWID;
 
 -- A document with the state of its file.
 CREATE VIEW papers AS
