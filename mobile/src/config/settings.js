@@ -8,5 +8,6 @@ export const DEFAULT_SETTINGS = {
   wifiOnly: false,
   autoLockMin: 15,
   biometric: false,
+  isBiometricOfferOpen: true,
   pushEnabled: true,
 };

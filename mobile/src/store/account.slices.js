@@ -3,8 +3,10 @@ import { createLiveSlice } from './liveSlice.js';
 
 export const ACCOUNT_SLICES = [
   createLiveSlice('account', {
-    // launching, signedOut, signedIn, refused (the data is kept) or storeFailed
+    // launching, signedOut, signedIn, refused (the data is kept), signingOut or storeFailed
     status: 'launching',
+    // Why the store cannot be opened: { code, message }.
+    failure: null,
     serverUrl: null,
     serverVersion: null,
     username: null,
@@ -14,7 +16,13 @@ export const ACCOUNT_SLICES = [
     groupName: null,
   }),
 
-  createLiveSlice('lock', { isLocked: false }),
+  createLiveSlice('lock', {
+    isLocked: false,
+    // The app is in the background.
+    isAway: false,
+    // Until the next password may be tried.
+    waitSeconds: 0,
+  }),
 
   createLiveSlice('settings', DEFAULT_SETTINGS),
 

@@ -1,1 +1,88 @@
-export default {};
+export default {
+  groups: { connection: 'Connection', security: 'Security', account: 'Account', about: 'About' },
+  months_one: '1 month',
+  months_other: '{{count}} months',
+  minutes: '{{count}} minutes',
+  retention: {
+    title: 'Retention period',
+    detail: 'How long past meetings stay on this tablet.',
+    question: 'Keep only the last {{months}} months?',
+    loss_one:
+      '1 meeting and {{size}} of papers will be removed from this tablet. It stays on the server, and a longer period brings it back with your notes.',
+    loss_other:
+      '{{count}} meetings and {{size}} of papers will be removed from this tablet. They stay on the server, and a longer period brings them back with your notes.',
+    confirm: 'Remove from tablet',
+  },
+  future: { title: 'Future window', detail: 'How far ahead meetings are listed and downloaded.' },
+  filter: {
+    title: 'Meeting filter',
+    detail: 'Whose meetings and new documents you see.',
+    every: 'All bodies',
+    some: '{{selected}} of {{total}} bodies',
+    explanation:
+      'Home, Meetings and New Documents show the selected bodies, and their papers download first. No task is hidden and nothing is deleted.',
+    search: 'Search bodies',
+    whole: { all: 'All', none: 'None' },
+    found: { all: 'All of these', none: 'None of these' },
+    onlyMine: 'Only mine',
+    count: '{{selected}} of {{total}} selected',
+    mine: 'My bodies',
+    others: 'Other bodies',
+    noMatch: 'No body has this name',
+    clearSearch: 'Clear search',
+    empty: 'No bodies yet',
+    emptyHint: 'They appear here once your administration has published them.',
+  },
+  wifiOnly: {
+    title: 'Sync only on Wi-Fi',
+    detail: 'Nothing is fetched or sent over mobile data unless you allow it.',
+  },
+  wifiHold: {
+    message: 'Waiting for Wi-Fi. “Sync only on Wi-Fi” is switched on.',
+    allow: 'Use mobile data this once',
+  },
+  sync: {
+    title: 'Sync now',
+    last: 'Fetches what is new and sends your work. Last sync: {{time}}',
+    results: {
+      running: 'Syncing…',
+      done: 'Up to date.',
+      cancelled: 'The sync was cancelled.',
+      offline: 'You are offline. Margenda syncs once you are connected.',
+      heldForWifi: 'Not synced, because you are on mobile data.',
+      unreachable: 'Server unreachable. Margenda will keep trying.',
+      failed: 'The sync failed. Try again, and if it stays, tell your administration.',
+    },
+  },
+  push: {
+    title: 'Push notifications',
+    detail: 'Tells you when new papers or tasks have arrived.',
+    blocked: 'Notifications are blocked in system settings.',
+    openSettings: 'Open system settings',
+  },
+  autoLock: {
+    title: 'Auto-lock',
+    detail: 'Locks Margenda when you have not used it for this long.',
+  },
+  biometric: {
+    title: 'Biometric sign-in',
+    unavailable: 'First enrol a fingerprint or your face in the tablet’s settings.',
+  },
+  member: 'Member',
+  group: 'Group',
+  noGroup: 'No group',
+  server: 'Server',
+  storage: 'Storage used',
+  appVersion: 'App version',
+  serverVersion: 'Server version',
+  signOut: {
+    title: 'Sign out',
+    detail: 'Removes all papers, notes and your login from this tablet.',
+    question: 'Sign out of this tablet?',
+    sending: 'First, Margenda is sending the notes and answers that are still waiting.',
+    skip: 'Do not wait',
+    message:
+      'All papers, notes, settings and your login will be removed from this tablet. What has been sent stays on the server.',
+    anyway: 'Sign out anyway',
+  },
+};

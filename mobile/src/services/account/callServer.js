@@ -2,10 +2,12 @@ import axios from 'axios';
 import { SECOND } from '../../config/time.js';
 import { AppError } from '../AppError.js';
 
-const CALL_TIMEOUT = 30 * SECOND;
+const LONGEST_SILENCE = 30 * SECOND;
 
 // Both systems would otherwise keep answers in an unencrypted cache.
-export const NO_STORE = { 'Cache-Control': 'no-store' };
+const NO_STORE = { 'Cache-Control': 'no-store' };
+
+export const headersFor = (token) => ({ ...NO_STORE, Authorization: `Bearer ${token}` });
 
 /** Only the council's server answers with our JSON. A hotspot or a proxy in between does not. */
 function bodyOf({ status, data }) {
@@ -23,7 +25,13 @@ export async function callServer(clock, { signal, headers, ...request }) {
   const controller = new AbortController();
   const abort = () => controller.abort();
   // axios's own timeout means the whole call on Android but only silence on iOS.
-  const cancelTimer = clock.after(CALL_TIMEOUT, abort);
+  let cancelTimer = clock.after(LONGEST_SILENCE, abort);
+  let isOver = false;
+  function restartTimer() {
+    cancelTimer();
+    // axios reports progress with a delay, which can outlast the call.
+    if (!isOver) cancelTimer = clock.after(LONGEST_SILENCE, abort);
+  }
   if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
 
@@ -33,6 +41,7 @@ export async function callServer(clock, { signal, headers, ...request }) {
       ...request,
       headers: { ...NO_STORE, ...headers },
       signal: controller.signal,
+      onDownloadProgress: restartTimer,
       maxRedirects: 0,
       withCredentials: false,
       validateStatus: null,
@@ -40,6 +49,7 @@ export async function callServer(clock, { signal, headers, ...request }) {
   } catch (cause) {
     throw new AppError(signal?.aborted ? 'cancelled' : 'unreachable', { cause });
   } finally {
+    isOver = true;
     cancelTimer();
     signal?.removeEventListener('abort', abort);
   }

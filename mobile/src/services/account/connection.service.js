@@ -22,6 +22,8 @@ export function createConnection({ adapters: { network }, state }) {
       state.connection.set(await network.current());
     },
 
+    stopFollowing: () => stopFollowing?.(),
+
     mayUseNetwork() {
       const connection = state.connection.get();
       return connection.isConnected && !isHeldForWifi(connection, state.settings.get());
