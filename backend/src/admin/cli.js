@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { describeError } from '../errors.js';
 import { migrateCommand, resyncCommand } from './database.command.js';
+import { importOparlCommand } from './importOparl.command.js';
 import { firstPasswordsCommand, setPasswordCommand } from './passwords.command.js';
 import { publishCommand } from './publish.command.js';
 import { responsesCommand } from './responses.command.js';
@@ -17,6 +18,7 @@ const program = new Command('npm run admin --')
   .description("Runs a council's Margenda server. Settings: DATABASE_URL and FILES_DIR.")
   .addCommand(migrateCommand)
   .addCommand(publishCommand)
+  .addCommand(importOparlCommand)
   .addCommand(firstPasswordsCommand)
   .addCommand(setPasswordCommand)
   .addCommand(responsesCommand)
