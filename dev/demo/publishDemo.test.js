@@ -3,8 +3,8 @@ import { answerTask, listResponses } from '@margenda/backend/src/services/task.s
 import { listDocuments } from '@margenda/backend/src/services/publishing/entries.js';
 import { TASK_RESPONSES } from '@margenda/shared/tasks.js';
 import { addDays } from 'date-fns';
-import { openFakeServer } from '../fake-server/openFakeServer.js';
 import { idsOf, withId } from '../testing/council/client.js';
+import { openTestStore } from '../testing/openTestStore.js';
 import { publishDemo } from './publishDemo.js';
 
 const FIRST_DAY = new Date('2027-12-22T10:00:00+01:00');
@@ -14,7 +14,7 @@ let server;
 let firstSummary;
 
 beforeAll(async () => {
-  server = await openFakeServer();
+  server = await openTestStore();
   firstSummary = await publishDemo(server, FIRST_DAY);
 });
 afterAll(() => server.close());

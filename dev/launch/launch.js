@@ -2,20 +2,14 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { describeError } from '@margenda/backend/src/errors.js';
 import { PublicationRefused } from '@margenda/backend/src/services/publishing/PublicationRefused.js';
-import cors from 'cors';
 import express from 'express';
+import { allowPreview } from '../allowPreview.js';
 import { LOGINS } from '../demo/logins.js';
 import { publishDemo } from '../demo/publishDemo.js';
 import { startPreview } from '../preview/startPreview.js';
 import { checkPort, listenOn, LOOPBACK, urlOf } from './ports.js';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
-
-// A tablet has no origin, so only the browser preview needs this.
-const allowPreview = cors({
-  origin: /^http:\/\/(localhost|127\.0\.0\.1|\[::1\]):\d+$/,
-  exposedHeaders: '*',
-});
 
 async function refreshDemo(backend) {
   console.error('Publishing the demo council …');
