@@ -29,8 +29,8 @@ export function createTablet({
     adapters: { ...createNodeAdapters({ disk, platform, language, push }), ...adapters },
     runtime: null,
 
-    async launch() {
-      const runtime = createRuntime(tablet.adapters);
+    async launch(adaptersOfThisRun = tablet.adapters) {
+      const runtime = createRuntime(adaptersOfThisRun);
       Object.assign(tablet, { runtime, services: runtime.services, state: runtime.state });
       await tablet.services.session.launch();
     },

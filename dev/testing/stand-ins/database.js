@@ -45,14 +45,18 @@ export function createDatabaseStandIn(disk, platform) {
       const sqlite = new Sqlite(file());
       sqlite.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${key}'";`);
       return {
-        exec: asNativeCall((script) => sqlite.exec(script)),
+        exec: asNativeCall((script) => {
+          sqlite.exec(script);
+        }),
         run: asNativeCall((statement, values) =>
           sqlite.prepare(statement).run(bind(statement, values)),
         ),
         all: asNativeCall((statement, values) =>
           sqlite.prepare(statement).all(bind(statement, values)),
         ),
-        close: asNativeCall(() => sqlite.close()),
+        close: asNativeCall(() => {
+          sqlite.close();
+        }),
       };
     }),
   };

@@ -9,6 +9,12 @@ const ACCOUNT_FIELDS = ['serverVersion', 'groupId', 'groupName'];
 
 const dateOf = (instant) => instant.split('T')[0];
 
+/** Asked from the beginning, the server starts a full pass; and a page with more must lead on. */
+function follows(cursor, page) {
+  if (cursor === '' && !page.full) return false;
+  return !page.hasMore || page.cursor !== cursor;
+}
+
 /** Fetches and stores the server's changes, page by page. */
 export function createFeed({ state, db, api, account, serverClock, serverTurn, cleanUp }) {
   const wantedFrom = () =>
@@ -17,8 +23,7 @@ export function createFeed({ state, db, api, account, serverClock, serverTurn, c
   async function fetchPage(cursor, from, signal) {
     const params = { cursor, from: dateOf(from) };
     const reply = await api.request({ method: 'GET', path: '/sync', params, signal });
-    const leadsOn = (page) => !page.hasMore || page.cursor !== cursor;
-    return checked(state, reply, (page) => isSyncPage(page) && leadsOn(page));
+    return checked(state, reply, (page) => isSyncPage(page) && follows(cursor, page));
   }
 
   /** False for a page that leaves out too much, after a change of retention or with a wrong clock. */

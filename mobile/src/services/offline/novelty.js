@@ -3,7 +3,7 @@
 import { idsOf } from '../../db/batches.js';
 import { listUnknownIds } from '../../db/records.js';
 
-const openTasksIn = (page) => page.tasks.filter((task) => task.state === 'open');
+const openTasksIn = (page) => page.tasks.filter((task) => task.state === 'open' && task.documentId);
 
 /** The page's papers that the member has yet to prepare: of coming meetings and open tasks. */
 function papersAhead(page) {

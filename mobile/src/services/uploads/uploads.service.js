@@ -17,11 +17,11 @@ const countUnsent = async (sql) => ({
 
 /** Sends what waits: answers first, then notes. The rows are the queue. */
 export function createUploads(services) {
-  const { adapters, state, db, connection, serverTurn, reportProblem } = services;
+  const { adapters, state, db, connection, serverTurn, syncTurn, reportProblem } = services;
   const answers = createLane((signal) => attempt(sendAnswers, signal));
   const notes = createLane((signal) => attempt(sendNotes, signal));
-  const typingPause = createTimer(adapters.clock, send);
-  const retry = createTimer(adapters.clock, send);
+  const typingPause = createTimer(adapters.clock, sendUnprompted);
+  const retry = createTimer(adapters.clock, sendUnprompted);
   let isStarted = false;
   let shouldRetryRefused = false;
 
@@ -79,6 +79,12 @@ export function createUploads(services) {
   async function send() {
     await answers.run();
     await notes.run();
+  }
+
+  /** Notes wait for a sync under way, which may find the tablet's clock wrong and correct them. */
+  async function sendUnprompted() {
+    await answers.run();
+    await syncTurn(notes.run);
   }
 
   return {
