@@ -15,10 +15,11 @@ function localeOf(language) {
   return language === 'en-US' ? enUS : enGB;
 }
 
-/** Dates and sizes as the member reads them. Each date format takes an ISO instant or date. */
+/** Dates and sizes as the member reads them. A time is given as ISO text or in milliseconds. */
 export function createFormats(language) {
   const locale = localeOf(language);
-  const as = (pattern) => (iso) => format(parseISO(iso), pattern, { locale });
+  const as = (pattern) => (time) =>
+    format(typeof time === 'string' ? parseISO(time) : time, pattern, { locale });
 
   return {
     date: as('PP'),
@@ -39,3 +40,6 @@ export function createFormats(language) {
     },
   };
 }
+
+/** One line of details, from those that are there. */
+export const joinDetails = (...details) => details.filter(Boolean).join(' · ');

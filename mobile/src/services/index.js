@@ -22,5 +22,16 @@ export function createServices({ adapters, state, i18n }) {
   const workers = [store.storeWorker, push.pushWorker];
   const access = createAccessServices({ ...basics, ...account, ...store, workers });
 
-  return { db, reportProblem, serverClock, searchIndex, ...account, ...store, ...push, ...access };
+  const dismissProblem = state.problem.reset;
+  return {
+    db,
+    reportProblem,
+    dismissProblem,
+    serverClock,
+    searchIndex,
+    ...account,
+    ...store,
+    ...push,
+    ...access,
+  };
 }

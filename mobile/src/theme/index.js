@@ -11,6 +11,7 @@ export const COLORS = {
   textSoft: '#475569',
   textFaint: '#64748B',
   onStrong: '#FFFFFF',
+  match: '#FEF08A',
   scrim: 'rgba(15, 23, 42, 0.45)',
 };
 

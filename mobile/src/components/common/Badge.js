@@ -18,6 +18,7 @@ export function Badge({ label, icon, accent = 'slate' }) {
 const styles = StyleSheet.create({
   badge: {
     maxWidth: '100%',
+    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,

@@ -1,1 +1,56 @@
-export default {};
+export default {
+  task: 'Aufgabe',
+  toAnswer: 'Zu beantworten',
+  others: 'Beantwortet oder beendet',
+  none: 'Keine offenen Aufgaben',
+  noneHint: 'Hier erscheinen Mitzeichnungen, Umlaufbeschlüsse und Niederschriften zur Genehmigung.',
+  types: {
+    cosign: 'Mitzeichnung',
+    circulation: 'Umlaufbeschluss',
+    minutesApproval: 'Genehmigung der Niederschrift',
+  },
+  states: {
+    open: 'Offen',
+    pendingUpload: 'Noch zu senden',
+    done: 'Erledigt',
+    expired: 'Abgelaufen',
+    rejectedByServer: 'Abgelehnt',
+  },
+  deadline: 'Frist: {{when}}',
+  document: 'Dokument',
+  yourAnswer: 'Ihre Antwort',
+  comment: 'Anmerkung (bei Einspruch erforderlich)',
+  needsPaper:
+    'Sie können antworten, sobald die aktuelle Fassung des Dokuments auf diesem Tablet ist.',
+  paperWithdrawn: 'Das Dokument wurde zurückgezogen; die Aufgabe lässt sich nicht beantworten.',
+  actions: {
+    signed: 'Mitzeichnen',
+    yes: 'Mit Ja stimmen',
+    no: 'Mit Nein stimmen',
+    abstain: 'Enthalten',
+    approved: 'Genehmigen',
+    objected: 'Einspruch erheben',
+  },
+  responses: {
+    signed: 'Mitgezeichnet',
+    yes: 'Ja',
+    no: 'Nein',
+    abstain: 'Enthaltung',
+    approved: 'Genehmigt',
+    objected: 'Einspruch',
+  },
+  confirm: {
+    title: '{{action}}?',
+    message: 'Ihre Antwort zu „{{title}}“ ist verbindlich und lässt sich nicht ändern.',
+    button: 'Bestätigen',
+  },
+  answered: 'Ihre Antwort: {{answer}}',
+  countsOnArrival:
+    'Ihre Antwort zählt erst, wenn sie beim Server ankommt. Öffnen Sie Margenda vor Fristende mit einer Verbindung.',
+  outcomes: {
+    done: 'Der Server hat sie gespeichert.',
+    expired: 'Die Frist lief ab, bevor sie den Server erreichte; sie wurde nicht gezählt.',
+    unanswered: 'Die Frist ist abgelaufen. Diese Aufgabe lässt sich nicht mehr beantworten.',
+    rejectedByServer: 'Der Server hat sie abgelehnt; sie wurde nicht gezählt. {{reason}}',
+  },
+};

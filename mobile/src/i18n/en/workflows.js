@@ -1,1 +1,55 @@
-export default {};
+export default {
+  task: 'Task',
+  toAnswer: 'For you to answer',
+  others: 'Answered or closed',
+  none: 'No open tasks',
+  noneHint: 'Co-signatures, written votes and minutes to approve appear here.',
+  types: {
+    cosign: 'Co-signature',
+    circulation: 'Written circulation',
+    minutesApproval: 'Approval of minutes',
+  },
+  states: {
+    open: 'Open',
+    pendingUpload: 'Pending',
+    done: 'Done',
+    expired: 'Expired',
+    rejectedByServer: 'Refused',
+  },
+  deadline: 'Deadline: {{when}}',
+  document: 'Document',
+  yourAnswer: 'Your answer',
+  comment: 'Comment (needed for an objection)',
+  needsPaper: 'You can answer once the current version of the document is on this tablet.',
+  paperWithdrawn: 'The document has been withdrawn, so this task cannot be answered.',
+  actions: {
+    signed: 'Sign',
+    yes: 'Vote yes',
+    no: 'Vote no',
+    abstain: 'Abstain',
+    approved: 'Approve',
+    objected: 'Object',
+  },
+  responses: {
+    signed: 'Signed',
+    yes: 'Yes',
+    no: 'No',
+    abstain: 'Abstained',
+    approved: 'Approved',
+    objected: 'Objected',
+  },
+  confirm: {
+    title: '{{action}}?',
+    message: 'Your answer to “{{title}}” is binding and cannot be changed.',
+    button: 'Confirm',
+  },
+  answered: 'Your answer: {{answer}}',
+  countsOnArrival:
+    'Your answer counts only once it reaches the server. Open Margenda with a connection before the deadline.',
+  outcomes: {
+    done: 'The server has recorded it.',
+    expired: 'The deadline passed before it reached the server, so it did not count.',
+    unanswered: 'The deadline has passed. This task can no longer be answered.',
+    rejectedByServer: 'The server refused it, so it did not count. {{reason}}',
+  },
+};

@@ -1,0 +1,28 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../config/routes.js';
+import { useFormats } from '../../hooks/useFormats.js';
+import { joinDetails } from '../../i18n/formats.js';
+import { Row } from '../common/Row.js';
+import { DateSquare } from './DateSquare.js';
+import { Readiness } from './Readiness.js';
+
+export function MeetingRow({ meeting, today }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const isToday = isSameDay(meeting.start, today);
+  const day = isToday ? t('council.today') : formats.weekday(meeting.start);
+  const bodyName = meeting.title.includes(meeting.bodyName) ? null : meeting.bodyName;
+
+  return (
+    <Row
+      leading={<DateSquare instant={meeting.start} isToday={isToday} />}
+      title={meeting.title}
+      detail={joinDetails(`${day}, ${formats.time(meeting.start)}`, bodyName, meeting.location)}
+      onPress={() => router.navigate(ROUTES.agenda({ meetingId: meeting.id }))}
+    >
+      <Readiness meeting={meeting} />
+    </Row>
+  );
+}

@@ -1,0 +1,41 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
+import { SPACE } from '../../theme/index.js';
+import { BiometricOffer } from '../account/BiometricOffer.js';
+import { DownloadBanners } from '../status/DownloadBanners.js';
+import { NextMeetingsTile } from './NextMeetingsTile.js';
+import { SectionTiles } from './SectionTiles.js';
+import { StatusTile } from './StatusTile.js';
+
+const ROOM_FOR_TWO_COLUMNS = 880;
+
+export function HomeGrid({ home, today }) {
+  const hasTwoColumns = useLayout().room >= ROOM_FOR_TWO_COLUMNS;
+  const column = hasTwoColumns ? styles.half : null;
+
+  return (
+    <ScrollView contentContainerStyle={[styles.stack, styles.page]}>
+      <DownloadBanners />
+      <BiometricOffer />
+      <View style={[styles.stack, hasTwoColumns && styles.columns]}>
+        <NextMeetingsTile
+          meetings={home.meetings}
+          hiddenCount={home.hiddenMeetingCount}
+          today={today}
+          style={column}
+        />
+        <View style={[styles.stack, column]}>
+          <SectionTiles home={home} />
+          <StatusTile />
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { padding: SPACE.l },
+  stack: { flexGrow: 1, gap: SPACE.m },
+  columns: { flexDirection: 'row' },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+});

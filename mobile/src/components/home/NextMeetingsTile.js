@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ROUTES } from '../../config/routes.js';
+import { SECTIONS } from '../../config/sections.js';
+import { Button } from '../common/Button.js';
+import { Group } from '../common/Group.js';
+import { FilterNotice } from '../council/FilterNotice.js';
+import { MeetingRow } from '../council/MeetingRow.js';
+import { NoMeetings } from '../council/NoMeetings.js';
+import { Tile, TileHead } from './Tile.js';
+
+export function NextMeetingsTile({ meetings, hiddenCount, today, style }) {
+  const { t } = useTranslation();
+  return (
+    <Tile accent={SECTIONS.meetings.accent} style={style}>
+      <TileHead {...SECTIONS.meetings} title={t('council.nextMeetings')} />
+      <Group>
+        {meetings.map((meeting) => (
+          <MeetingRow key={meeting.id} meeting={meeting} today={today} />
+        ))}
+        {meetings.length === 0 ? <NoMeetings /> : null}
+      </Group>
+      <FilterNotice what="meetings" count={hiddenCount} />
+      <Button
+        kind="secondary"
+        label={t('council.allMeetings')}
+        onPress={() => router.navigate(ROUTES.meetings())}
+      />
+    </Tile>
+  );
+}
