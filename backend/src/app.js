@@ -29,7 +29,8 @@ const DEFAULTS = {
 
 /**
  * The HTTP interface. It needs `store` and `files`, and takes any of the defaults above.
- * Once `stopSignal` aborts, tablets that wait for a change are let go.
+ * `syncPageRecords` changes the size of a sync's pages. Once `stopSignal` aborts, tablets that
+ * wait for a change are let go.
  */
 export function createApp(options) {
   const given = { ...DEFAULTS, ...options };

@@ -2,7 +2,13 @@ import { ERROR_CODES } from '@margenda/shared/errors.js';
 import { DrizzleQueryError } from 'drizzle-orm';
 
 const LOGGED_QUERY_LENGTH = 200;
-const REFUSALS = ['ER_ACCESS_DENIED_ERROR', 'ER_DBACCESS_DENIED_ERROR', 'ER_BAD_DB_ERROR'];
+const REFUSALS = [
+  'ER_ACCESS_DENIED_ERROR',
+  'ER_DBACCESS_DENIED_ERROR',
+  'ER_BAD_DB_ERROR',
+  'ER_CON_COUNT_ERROR',
+  'ER_SERVER_SHUTDOWN',
+];
 
 /** A refusal that the app is meant to see. `details` are added to the answer. */
 export class ApiError extends Error {

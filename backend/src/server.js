@@ -5,7 +5,7 @@ import { readSettings } from './config/settings.js';
 import { openStore } from './db/store.js';
 import { SetupError, describeError } from './errors.js';
 import { openFilesFolder } from './files/filesFolder.js';
-import { assertMigrated } from './services/setup.service.js';
+import { assertHoldsPapers, assertMigrated } from './services/setup.service.js';
 
 // Longer than reverse proxies keep an idle connection, so that they never reuse a closed one.
 const KEEP_ALIVE_MS = 125_000;
@@ -31,9 +31,11 @@ async function finishOpenRequests(server) {
 }
 
 async function serve(store, { filesDir, port, trustProxy }) {
-  await assertMigrated(store);
-  const stopping = new AbortController();
   const files = openFilesFolder(filesDir);
+  await assertMigrated(store);
+  await assertHoldsPapers(store, files);
+
+  const stopping = new AbortController();
   const app = createApp({ store, files, trustProxy, stopSignal: stopping.signal });
   const server = await listen(app, port);
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => stopping.abort());

@@ -79,6 +79,11 @@ describe('the server refuses to start', () => {
     );
   });
 
+  test('on a files folder that the papers were not published to', async () => {
+    const output = await refusalOf({ FILES_DIR: path.join(town.filesDir, 'mistyped') });
+    expect(output).toContain('FILES_DIR holds none of the published papers');
+  });
+
   test('on a port that is taken', async () => {
     const { port } = new URL((await start()).url);
     expect(await refusalOf({ PORT: port })).toContain(`PORT ${port} cannot be used`);

@@ -21,10 +21,21 @@ const queriesOn = (db) => ({
   ...noteQueries(db),
 });
 
-/** All that the services know of the database. */
-export function openStore(databaseUrl) {
+function openPool(databaseUrl) {
   // `trace` would capture a stack for every query, which slows down small requests.
   const pool = createPool({ uri: databaseUrl, trace: false });
+  // A server's own mode might cut values short, or ignore the backslashes that the driver escapes with.
+  pool.on('connection', (connection) => {
+    connection.query("set session sql_mode = 'TRADITIONAL'", (error) => {
+      if (error) connection.destroy();
+    });
+  });
+  return pool;
+}
+
+/** All that the services know of the database. */
+export function openStore(databaseUrl) {
+  const pool = openPool(databaseUrl);
   const db = drizzle({ client: pool, casing: 'snake_case' });
   // Writers queue here, so that those behind a long publication leave connections for readers.
   const oneAtATime = pLimit(1);

@@ -8,7 +8,7 @@ import { mayRead, noteAsSeenBy } from '../rules/notes.js';
 
 // A page ends with the change that fills it, so a meeting is never split.
 const PAGE_RECORDS = 500;
-const LISTS = [
+export const PAGE_LISTS = [
   'bodies',
   'meetings',
   'items',
@@ -28,25 +28,26 @@ const unique = (records) => [...byId(records).values()];
 /** The next changed rows in the order of their numbers, each with what it means for the member. */
 async function scanRows(queries, member, request) {
   const { position } = request.cursor;
-  const heads = await queries.listHeadsAfter(position, PAGE_RECORDS);
-  const notes = await queries.listNotesAfter(member, position, PAGE_RECORDS);
+  const heads = await queries.listHeadsAfter(position, request.pageRecords);
+  const notes = await queries.listNotesAfter(member, position, request.pageRecords);
   const judged = (rows, changeFor) =>
     rows.map((row) => ({ number: row.changeNumber, change: changeFor(member, row, request) }));
   return [...judged(heads, entryChangeFor), ...judged(notes, noteChangeFor)]
     .sort((one, other) => one.number - other.number)
-    .slice(0, PAGE_RECORDS);
+    .slice(0, request.pageRecords);
 }
 
 /** Chooses the changes for the page after `cursor`, without loading what they carry. */
-export async function planPage(queries, { member, counter }, { cursor, from }) {
+export async function planPage(queries, { member, counter }, request) {
+  const { cursor, from, pageRecords = PAGE_RECORDS } = request;
   const isCaughtUp = cursor.position === counter.lastNumber;
-  const rows = isCaughtUp ? [] : await scanRows(queries, member, { cursor, from });
+  const rows = isCaughtUp ? [] : await scanRows(queries, member, { cursor, from, pageRecords });
   const changes = [];
   let size = 0;
   for (const [index, { number, change }] of rows.entries()) {
     if (change) changes.push(change);
     size += change?.size ?? 0;
-    const isFull = size >= PAGE_RECORDS || index + 1 === PAGE_RECORDS;
+    const isFull = size >= pageRecords || index + 1 === pageRecords;
     if (isFull && number < counter.lastNumber) {
       return {
         changes,
@@ -65,7 +66,7 @@ async function withAnswers(queries, member, tasks, now) {
 }
 
 async function loadLists(queries, member, changes, now) {
-  const lists = Object.fromEntries(LISTS.map((list) => [list, []]));
+  const lists = Object.fromEntries(PAGE_LISTS.map((list) => [list, []]));
   if (changes.length === 0) return lists;
   const allOf = (kind) => changes.flatMap((change) => change[kind] ?? []);
 
@@ -86,10 +87,15 @@ async function loadLists(queries, member, changes, now) {
   };
 }
 
-async function buildPage(queries, { member, counter }, { cursor: given, from, now }) {
+async function buildPage(queries, session, { cursor: given, from, pageRecords, now }) {
+  const { member, counter } = session;
   const full = !canResume(given, counter);
   const cursor = full ? startOfFullPass(counter) : given;
-  const { changes, hasMore, next } = await planPage(queries, { member, counter }, { cursor, from });
+  const { changes, hasMore, next } = await planPage(queries, session, {
+    cursor,
+    from,
+    pageRecords,
+  });
   const lists = await loadLists(queries, member, changes, now);
   const page = { ...lists, full, hasMore, groupId: member.groupId, groupName: member.groupName };
   if (!hasMore) return { ...page, cursor: formatCursor(next), progress: 1 };
