@@ -61,5 +61,12 @@ export default {
     },
     onTablet('ios'),
     onTablet('android'),
+    {
+      ...inNode,
+      displayName: 'browser',
+      roots: ['<rootDir>/e2e/browser'],
+      globalSetup: '<rootDir>/e2e/browser/startPreviewOnce.js',
+      globalTeardown: '<rootDir>/e2e/browser/stopPreview.js',
+    },
   ],
 };

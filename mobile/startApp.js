@@ -8,7 +8,9 @@ const routes = require.context('./app');
 /** Starts Margenda on the adapters that an entry point hands in. */
 export function startApp(adapters) {
   const runtime = createRuntime(adapters);
-  preventAutoHideAsync().catch(runtime.services.reportProblem);
+  const { push, session, reportProblem } = runtime.services;
+  preventAutoHideAsync().catch(reportProblem);
+  adapters.runInBackground(() => push.syncInBackground(session)).catch(reportProblem);
   registerRootComponent(function Margenda() {
     return <App runtime={runtime} context={routes} />;
   });

@@ -26,6 +26,8 @@ const { services, state } = startApp({
   files,
   network,
   notifications,
+  // A closed tab runs nothing.
+  async runInBackground() {},
   screen,
   secrets,
   system,
