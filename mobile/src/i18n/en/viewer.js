@@ -1,1 +1,48 @@
-export default {};
+export default {
+  nextPage: 'Next page',
+  previousPage: 'Previous page',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  fitWidth: 'Fit width',
+  fitPage: 'Fit page',
+  rotate: 'Rotate',
+  thumbnails: 'Thumbnails',
+  moreTools: 'More tools',
+  panels: { contents: 'Contents', notes: 'Notes', search: 'Search' },
+
+  page: 'Page {{page}}',
+  pageOf: 'Page {{page}} of {{pageCount}}',
+  noPages: 'No pages',
+  noPapers: 'No papers',
+  noText: 'This page has no text that can be read aloud. It may be a scan or a drawing.',
+  thumbnail: '{{title}}, page {{page}}',
+  goTo: {
+    title: 'Go to page',
+    field: 'Page number (1 to {{pageCount}})',
+    confirm: 'Go',
+    invalid: 'Type a number from 1 to {{pageCount}}.',
+  },
+  rotateAll: 'Rotate the whole document',
+
+  outdated: 'Outdated',
+  fates: {
+    replaced: '“{{title}}” has been replaced. You are now reading the new version.',
+    withdrawn: '“{{title}}” has been withdrawn.',
+    gone: 'The paper that you chose has been withdrawn.',
+  },
+  missing: {
+    download: 'Download',
+    offline: 'Connect to the internet to download this paper.',
+    unreachable: 'The server cannot be reached at the moment.',
+    lowOnSpace: 'The tablet is almost full. Free some space to download this paper.',
+    heldForWifi: 'This paper is waiting for Wi-Fi.',
+    waiting: 'This paper is not on the tablet yet.',
+    downloading: 'This paper is being downloaded.',
+    failed: 'The download has failed. Try again.',
+  },
+  broken: {
+    message: 'This paper cannot be shown',
+    hint: 'Its file may be damaged. The other papers are not affected.',
+    download: 'Download again',
+  },
+};

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Bar, BarRow } from './Bar.js';
+import { PageNumber } from './PageNumber.js';
+import { ToolButton, ToolButtons } from './ToolButton.js';
+
+function Paging({ reader, tools }) {
+  return (
+    <BarRow style={styles.paging}>
+      <ToolButton {...tools.previous} />
+      <PageNumber reader={reader} />
+      <ToolButton {...tools.next} />
+    </BarRow>
+  );
+}
+
+function CompactBar({ reader, tools }) {
+  const { t } = useTranslation();
+  const [showsMore, setShowsMore] = useState(false);
+  const more = [...tools.marking, tools.thumbnails, ...tools.zooming, ...tools.fitting];
+  return (
+    <Bar edge="bottom">
+      {showsMore ? (
+        <BarRow style={styles.more}>
+          <ToolButtons tools={more} hasCaption />
+        </BarRow>
+      ) : null}
+      <BarRow style={styles.spread}>
+        <ToolButton {...tools.contents} />
+        <Paging reader={reader} tools={tools} />
+        <ToolButton
+          icon="ellipsis-horizontal"
+          label={t('viewer.moreTools')}
+          isSelected={showsMore}
+          onPress={() => setShowsMore(!showsMore)}
+        />
+      </BarRow>
+    </Bar>
+  );
+}
+
+export function BottomBar({ reader, tools }) {
+  if (tools.isCompact) return <CompactBar reader={reader} tools={tools} />;
+  return (
+    <Bar edge="bottom">
+      <BarRow style={styles.spread}>
+        <BarRow>
+          <ToolButtons tools={[tools.thumbnails, tools.contents]} hasCaption={tools.hasCaptions} />
+        </BarRow>
+        <Paging reader={reader} tools={tools} />
+        <BarRow>
+          <ToolButtons tools={tools.zooming} />
+          <ToolButtons tools={tools.fitting} hasCaption={tools.hasCaptions} />
+        </BarRow>
+      </BarRow>
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: 'space-between' },
+  // A constant width keeps the arrows under the finger while the number between them grows.
+  paging: { flexBasis: 290, flexShrink: 1 },
+  more: { flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});
