@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ROUTES } from '../../config/routes.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { joinDetails } from '../../i18n/formats.js';
+import { AppText } from '../common/AppText.js';
 import { Row } from '../common/Row.js';
+import { Wrap } from '../common/Wrap.js';
 import { DateSquare } from './DateSquare.js';
 import { Readiness } from './Readiness.js';
 
@@ -19,10 +21,14 @@ export function MeetingRow({ meeting, today }) {
     <Row
       leading={<DateSquare instant={meeting.start} isToday={isToday} />}
       title={meeting.title}
-      detail={joinDetails(`${day}, ${formats.time(meeting.start)}`, bodyName, meeting.location)}
       onPress={() => router.navigate(ROUTES.agenda({ meetingId: meeting.id }))}
     >
-      <Readiness meeting={meeting} />
+      <Wrap>
+        <AppText variant="detail">
+          {joinDetails(`${day}, ${formats.time(meeting.start)}`, bodyName)}
+        </AppText>
+        <Readiness meeting={meeting} />
+      </Wrap>
     </Row>
   );
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../common/Badge.js';
-import { Wrap } from '../common/Wrap.js';
 
 function PapersBadge({ paperCount, readyCount }) {
   const { t } = useTranslation();
@@ -20,11 +19,11 @@ function PapersBadge({ paperCount, readyCount }) {
 export function Readiness({ meeting }) {
   const { t } = useTranslation();
   return (
-    <Wrap>
+    <>
       {meeting.status === 'cancelled' ? (
         <Badge label={t('council.cancelled')} icon="close-circle" accent="red" />
       ) : null}
       <PapersBadge paperCount={meeting.paperCount} readyCount={meeting.readyCount} />
-    </Wrap>
+    </>
   );
 }

@@ -8,6 +8,7 @@ import {
   setUpTown,
   syncedTablet,
   syncFully,
+  writeNote,
 } from '@margenda/dev/testing/town.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -155,6 +156,17 @@ describe('Agenda', () => {
   test("counts an item's papers together with those of its draft", async () => {
     await show('/agenda?meetingId=next');
     expect(await row(/2027\/014/)).toHaveTextContent(/2 papers/);
+  });
+
+  test('the button on a row opens the draft resolution directly', async () => {
+    await show('/agenda?meetingId=next');
+    await tap('Draft resolution: Cycle path');
+    expect(await screen.findByText('Page 1 of 3')).toBeVisible();
+  });
+
+  test('marks the item that has a note', async () => {
+    await writeNote(await show('/agenda?meetingId=next'), 'Ask about lamps');
+    expect(await row(/1 note$/)).toHaveTextContent(/Cycle path/);
   });
 
   test('marks the item whose paper is missing', async () => {

@@ -11,23 +11,21 @@ const ROOM_FOR_TWO_COLUMNS = 880;
 
 export function HomeGrid({ home, today }) {
   const hasTwoColumns = useLayout().room >= ROOM_FOR_TWO_COLUMNS;
-  const column = hasTwoColumns ? styles.half : null;
 
   return (
     <ScrollView contentContainerStyle={[styles.stack, styles.page]}>
       <DownloadBanners />
       <BiometricOffer />
       <View style={[styles.stack, hasTwoColumns && styles.columns]}>
-        <NextMeetingsTile
-          meetings={home.meetings}
-          hiddenCount={home.hiddenMeetingCount}
-          today={today}
-          style={column}
-        />
-        <View style={[styles.stack, column]}>
-          <SectionTiles home={home} />
+        <View style={[styles.stack, hasTwoColumns && styles.wide]}>
+          <NextMeetingsTile
+            meetings={home.meetings}
+            hiddenCount={home.hiddenMeetingCount}
+            today={today}
+          />
           <StatusTile />
         </View>
+        <SectionTiles home={home} style={hasTwoColumns ? styles.narrow : null} />
       </View>
     </ScrollView>
   );
@@ -37,5 +35,6 @@ const styles = StyleSheet.create({
   page: { padding: SPACE.l },
   stack: { flexGrow: 1, gap: SPACE.m },
   columns: { flexDirection: 'row' },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  wide: { flexGrow: 3, flexBasis: 0 },
+  narrow: { flexGrow: 1, flexBasis: 0 },
 });

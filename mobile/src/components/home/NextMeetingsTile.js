@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ROUTES } from '../../config/routes.js';
 import { SECTIONS } from '../../config/sections.js';
 import { Button } from '../common/Button.js';
@@ -9,11 +10,17 @@ import { MeetingRow } from '../council/MeetingRow.js';
 import { NoMeetings } from '../council/NoMeetings.js';
 import { Tile, TileHead } from './Tile.js';
 
-export function NextMeetingsTile({ meetings, hiddenCount, today, style }) {
+export function NextMeetingsTile({ meetings, hiddenCount, today }) {
   const { t } = useTranslation();
   return (
-    <Tile accent={SECTIONS.meetings.accent} style={style}>
-      <TileHead {...SECTIONS.meetings} title={t('council.nextMeetings')} />
+    <Tile accent={SECTIONS.meetings.accent} style={styles.tile}>
+      <TileHead {...SECTIONS.meetings} title={t('council.nextMeetings')}>
+        <Button
+          kind="secondary"
+          label={t('council.allMeetings')}
+          onPress={() => router.navigate(ROUTES.meetings())}
+        />
+      </TileHead>
       <Group>
         {meetings.map((meeting) => (
           <MeetingRow key={meeting.id} meeting={meeting} today={today} />
@@ -21,11 +28,10 @@ export function NextMeetingsTile({ meetings, hiddenCount, today, style }) {
         {meetings.length === 0 ? <NoMeetings /> : null}
       </Group>
       <FilterNotice what="meetings" count={hiddenCount} />
-      <Button
-        kind="secondary"
-        label={t('council.allMeetings')}
-        onPress={() => router.navigate(ROUTES.meetings())}
-      />
     </Tile>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
+});

@@ -51,12 +51,12 @@ function OnlineTile({ links }) {
   return <SectionTile section="online" detail={reason} isGrey />;
 }
 
-export function SectionTiles({ home }) {
+export function SectionTiles({ home, style }) {
   const { t } = useTranslation();
   const now = useNow();
   const { shownCount, hiddenCount } = home.newDocuments;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, style]}>
       <SectionTile
         section="newDocuments"
         figure={shownCount}

@@ -7,6 +7,7 @@ import { selectObstacle } from '../../store/selectors.js';
 import { SIZES, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { Fact } from '../common/Fact.js';
+import { Wrap } from '../common/Wrap.js';
 import { ProgressRing } from '../status/ProgressRing.js';
 import { Tile, TileHead } from './Tile.js';
 
@@ -47,28 +48,33 @@ export function StatusTile() {
         {...look}
         title={obstacle ? t(`status.obstacles.${obstacle}`) : t('status.online')}
       />
-      <Fact
-        variant="detail"
-        icon="time-outline"
-        text={lastSyncedAt ? t('status.lastSync', { when: formats.dateTime(lastSyncedAt) }) : null}
-      />
-      <Fact
-        variant="detail"
-        icon="cloud-upload-outline"
-        text={t('status.pendingUploads', { count: pendingCount })}
-      />
-      <Fact
-        variant="detail"
-        icon="server-outline"
-        text={
-          usedBytes === null ? null : t('status.storageUsed', { size: formats.bytes(usedBytes) })
-        }
-      />
-      <DownloadProgress />
+      <Wrap style={styles.facts}>
+        <Fact
+          variant="detail"
+          icon="time-outline"
+          text={
+            lastSyncedAt ? t('status.lastSync', { when: formats.dateTime(lastSyncedAt) }) : null
+          }
+        />
+        <Fact
+          variant="detail"
+          icon="cloud-upload-outline"
+          text={t('status.pendingUploads', { count: pendingCount })}
+        />
+        <Fact
+          variant="detail"
+          icon="server-outline"
+          text={
+            usedBytes === null ? null : t('status.storageUsed', { size: formats.bytes(usedBytes) })
+          }
+        />
+        <DownloadProgress />
+      </Wrap>
     </Tile>
   );
 }
 
 const styles = StyleSheet.create({
+  facts: { columnGap: SPACE.l },
   progress: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
 });

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   edge: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
-  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  title: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.m },
+  title: { flexGrow: 1 },
   pressed: { opacity: OPACITY.pressed },
 });
