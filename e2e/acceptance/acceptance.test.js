@@ -130,7 +130,9 @@ test('acceptance check 6: a shared note reaches a member of the group, read-only
   await showViewer(annas, { documentId: 'map' });
   await tap('Notes');
   fireEvent(await screen.findByLabelText('Share with my group'), 'valueChange', true);
-  await waitFor(() => expect(screen.getByLabelText('Share with my group')).toBeChecked());
+  await waitFor(async () =>
+    expect(await annas.rows('SELECT shared FROM notes')).toEqual([{ shared: 1 }]),
+  );
   await syncFully(annas);
   screen.unmount();
 

@@ -9,7 +9,7 @@ export function TextField({ label, error, trailing, onChangeText, ...input }) {
 
   function handleChange(text) {
     // The keyboard is outside the app's views, so the lock sees no touches while someone types.
-    lock?.noteActivity();
+    lock.noteActivity();
     onChangeText(text);
   }
 
