@@ -91,6 +91,11 @@ test('set-password takes a line from standard input, spaces included', async () 
   expect(await isAnnasPassword(' grüner Tee ')).toBe(true);
 });
 
+test('set-password fails when the input ends without a password', async () => {
+  const { status, stderr } = await office.admin(['set-password', 'anna']);
+  expect([status, stderr]).toEqual([1, 'No password was given, so nothing changed.\n']);
+});
+
 test('set-password fails for someone who is no member', async () => {
   const { status, stderr } = await office.admin(['set-password', 'eve'], { input: 'long enough' });
   expect([status, stderr]).toEqual([1, 'No member has the username "eve".\n']);

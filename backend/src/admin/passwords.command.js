@@ -1,29 +1,32 @@
-import { text } from 'node:stream/consumers';
+import { createInterface } from 'node:readline';
 import { Command } from 'commander';
-import { read } from 'read';
 import { SetupError } from '../errors.js';
 import { makeFirstPasswords, setPassword } from '../services/password.service.js';
 import { withStore } from './connect.js';
 import { formatTable, printNotice, printResult } from './terminal.js';
 
-async function askUnseen(prompt) {
-  try {
-    return await read({ prompt, silent: true, terminal: true, output: process.stderr });
-  } catch (error) {
-    throw new SetupError('Cancelled. The password stays as it was.', { cause: error });
-  } finally {
-    printNotice('');
-  }
-}
-
 async function readPassword() {
-  if (!process.stdin.isTTY) return (await text(process.stdin)).split(/\r?\n/)[0];
+  const isTyped = Boolean(process.stdin.isTTY);
+  // Without an output, what is typed does not show.
+  const input = createInterface({ input: process.stdin, terminal: isTyped, historySize: 0 });
+  const lines = input[Symbol.asyncIterator]();
 
-  const password = await askUnseen('New password:');
-  if (password !== (await askUnseen('The same again:'))) {
-    throw new SetupError('The two passwords differ. The password stays as it was.');
+  async function ask(prompt) {
+    if (isTyped) printNotice(prompt);
+    const { value, done } = await lines.next();
+    if (done) throw new SetupError('No password was given, so nothing changed.');
+    return value;
   }
-  return password;
+
+  try {
+    const password = await ask('New password (hidden):');
+    if (isTyped && password !== (await ask('The same again:'))) {
+      throw new SetupError('The two passwords differ, so nothing changed.');
+    }
+    return password;
+  } finally {
+    input.close();
+  }
 }
 
 async function changePassword(username) {

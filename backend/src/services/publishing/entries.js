@@ -1,5 +1,5 @@
 /** The lists of a council, and the type of record in each. */
-export const LISTS = {
+const LISTS = {
   groups: 'group',
   bodies: 'body',
   members: 'member',

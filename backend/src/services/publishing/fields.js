@@ -56,19 +56,35 @@ function oneOf(choices) {
 export const listOf = (schema) => z.array(schema, mustBe('a list in [ ]'));
 const setOf = (schema) => listOf(schema).transform((values) => [...new Set(values)]);
 
-const inLivingMemory = z.string().regex(/^(19|2\d)/, mustBe('in the years 1900 to 2999'));
-const date = ifText(String, z.iso.date(mustBe('a date such as "2027-02-03"')).pipe(inLivingMemory));
+/** Rewrites 3.2.2027 and 2027/02/03. Not 3/2/2027, which is March to an American. */
+function toIsoDay(value) {
+  const iso = (year, month, day) => `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return value
+    .replace(/^(\d\d?)\.(\d\d?)\.(\d{4})/, (_, day, month, year) => iso(year, month, day))
+    .replace(/^(\d{4})[/-](\d\d?)[/-](\d\d?)/, (_, year, month, day) => iso(year, month, day));
+}
+
+const plausibleYear = z.string().regex(/^(19|2\d)/, mustBe('in the years 1900 to 2999'));
+const date = ifText(
+  toIsoDay,
+  z.iso.date(mustBe('a date such as "2027-02-03"')).pipe(plausibleYear),
+);
 
 const AN_INSTANT = 'a time with its offset from UTC, such as "2027-02-03T17:00:00+01:00"';
 const instant = ifText(
   (value) =>
-    value
+    toIsoDay(value)
       .toUpperCase()
       .replace(' ', 'T')
       .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
       .replace(/(T.*[+-]\d\d)(\d\d)$/, '$1:$2'),
-  z.iso.datetime({ offset: true, ...mustBe(AN_INSTANT) }).pipe(inLivingMemory),
+  z.iso.datetime({ offset: true, ...mustBe(AN_INSTANT) }).pipe(plausibleYear),
 ).transform((value) => new Date(value).toISOString());
+
+const cents = ifText(
+  (value) => (/^-?\d+$/.test(value) ? Number(value) : value),
+  z.int32(mustBe('a whole number of cents, such as 4500')),
+);
 
 const isOwnPath = (url) => /^\/(?![/\\])\S*$/.test(url);
 const isWebAddress = (url) => /^https?:\/\//i.test(url) && URL.canParse(url);
@@ -154,7 +170,7 @@ export const FOLDER_FIELDS = {
     username,
     date,
     description: title,
-    amountCents: z.int32(mustBe('a whole number of cents, such as 4500')),
+    amountCents: cents,
   },
 };
 

@@ -33,6 +33,14 @@ test.each([
   expect(parsedMeeting(meetingWith({ start })).start).toBe('2027-02-03T16:00:00.000Z');
 });
 
+test.each([
+  ['3.2.2027', 4500],
+  ['2027/02/03', '4500'],
+])('an allowance of the day "%s" and %j cents is understood', (date, amountCents) => {
+  const { publication } = parse({ allowances: [{ id: 'a1', date, amountCents }] });
+  expect(publication.allowances).toMatchObject([{ date: '2027-02-03', amountCents: 4500 }]);
+});
+
 test('letter case, stray spaces and blank fields make no difference', () => {
   const typed = meetingWith({ id: ' m1 ', status: 'Held ', end: '', location: ' ', items: null });
   expect(parsedMeeting(typed)).toEqual(parsedMeeting(meetingWith({ status: 'held' })));

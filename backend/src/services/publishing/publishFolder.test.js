@@ -12,6 +12,7 @@ import {
 } from '@margenda/dev/testing/council/smallTown.js';
 import { makePdf } from '@margenda/dev/testing/makePdf.js';
 import { openOffice, problemsOf } from '@margenda/dev/testing/openOffice.js';
+import { openFilesFolder } from '../../files/filesFolder.js';
 import { createPdfReader } from '../pdf/pdfReader.js';
 import { indexEntries, nameOf } from './entries.js';
 import { describeSummary } from './summary.js';
@@ -24,6 +25,7 @@ const findPaper = async (id) =>
   indexEntries(await office.store.loadCouncil()).get(nameOf('document', id))?.record;
 const everythingStored = () =>
   Promise.all([office.store.loadCouncil(), office.store.listHeads(), office.listFiles()]);
+const draftWithPaper = (id) => ({ drafts: [{ id, title: id, documents: [paper(id)] }] });
 const isStored = ({ checksum }) => office.context.files.has(checksum);
 
 beforeEach(async () => {
@@ -117,9 +119,13 @@ test('publishing again brings back a file that the server has lost', async () =>
   expect(await isStored(map)).toBe(true);
 });
 
+test('no paper is published into a folder that the server does not read', async () => {
+  office.context.files = openFilesFolder(await office.makeFolder({}));
+  await expect(office.publish(draftWithPaper('new'))).rejects.toThrow('FILES_DIR holds none');
+});
+
 test('clerks who publish at the same time lose no record and no file', async () => {
   const ids = ['first', 'second', 'third'];
-  const draftWithPaper = (id) => ({ drafts: [{ id, title: id, documents: [paper(id)] }] });
   await Promise.all(ids.map((id) => office.publish(draftWithPaper(id))));
   for (const id of ids) expect(await isStored(await findPaper(id))).toBe(true);
 });

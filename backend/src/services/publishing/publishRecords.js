@@ -1,4 +1,5 @@
 import { saveCouncil } from '../council.service.js';
+import { assertHoldsPapers } from '../setup.service.js';
 import { findOvertakenAnswers, listTasksAtStake } from './checks/answers.js';
 import { listDocuments, problemWith } from './entries.js';
 import { STORED_FIELDS } from './fields.js';
@@ -41,6 +42,8 @@ export async function publishParsed(context, { publication, problems }, options)
   const summary = summarize(plan);
   if (dryRun || !changesAnything(summary)) return summary;
 
+  // Not sooner, so that publishing the old folders again can fill a files folder that was lost.
+  await assertHoldsPapers(store, context.files);
   await saveCouncil(store, plan.council, now, {
     async check(writer) {
       // A member may have answered since the first look.

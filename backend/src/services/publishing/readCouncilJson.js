@@ -1,5 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
-import { parse, printParseErrorCode, visit } from 'jsonc-parser';
+import { getNodeValue, parseTree, printParseErrorCode, visit } from 'jsonc-parser';
 import { MEGABYTE } from '../pdf/limits.js';
 import { PublicationRefused } from './PublicationRefused.js';
 
@@ -64,5 +64,5 @@ export async function readCouncilJson(path) {
 
   const text = decode(await readFile(path));
   const problems = checkSyntax(text);
-  return { input: parse(text, [], DIALECT), problems };
+  return { input: getNodeValue(parseTree(text, [], DIALECT)), problems };
 }

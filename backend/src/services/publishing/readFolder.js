@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import pLimit from 'p-limit';
 import { UnreadablePdf } from '../pdf/UnreadablePdf.js';
 import { listDocuments, problemWith } from './entries.js';
@@ -15,7 +16,10 @@ async function findCouncilJson(findFile, folder) {
     return await findFile('council.json');
   } catch (error) {
     if (!(error instanceof FileNotFound)) throw error;
-    throw new PublicationRefused([`council.json: ${error.message} (${folder})`]);
+    const problem = existsSync(folder)
+      ? `council.json ${error.message}`
+      : 'there is no such folder';
+    throw new PublicationRefused([`${folder}: ${problem}`]);
   }
 }
 

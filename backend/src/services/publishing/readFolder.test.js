@@ -58,6 +58,11 @@ describe('council.json', () => {
     ]);
   });
 
+  test('has no key with a hidden meaning', async () => {
+    const { problems } = await read('{ "__proto__": { "groups": [] } }');
+    expect(problems).toEqual([expect.stringContaining('"__proto__" is an unknown key')]);
+  });
+
   test('must be in the folder', async () => {
     await expect(readFolder(parent, takeContents)).rejects.toThrow('is not in the folder');
   });
