@@ -12,14 +12,14 @@ const IN_COLOUR = {
   mark: '#F59E0B',
 };
 // As a mask: what is black is cut out of the page.
-const AS_STENCIL = { paper: 'white', fold: 'black', text: 'black', marked: 'black', mark: 'black' };
+const AS_STENCIL = { paper: 'white', fold: 'grey', text: 'black', marked: 'black', mark: 'black' };
 
 const line = (y, width, fill) =>
   `<rect x="-92" y="${y}" width="${width}" height="40" rx="20" fill="${fill}"/>`;
 
 /** The page is 500 by 640 units, centred on the origin. */
 const drawPage = ({ paper, fold, text, marked, mark }) => `
-  <path d="M-198-320H100L250-170V268a52 52 0 0 1-52 52H-198a52 52 0 0 1-52-52V-268a52 52 0 0 1 52-52Z" fill="${paper}"/>
+  <path d="M-198-320H100V-210a40 40 0 0 0 40 40H250V268a52 52 0 0 1-52 52H-198a52 52 0 0 1-52-52V-268a52 52 0 0 1 52-52Z" fill="${paper}"/>
   <path d="M100-320L250-170H140a40 40 0 0 1-40-40Z" fill="${fold}"/>
   ${line(-186, 140, text)}${line(-92, 272, text)}
   ${line(2, 272, marked)}${line(96, 204, marked)}

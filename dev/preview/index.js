@@ -10,6 +10,7 @@ import { crypto } from './stand-ins/crypto.js';
 import { database } from './stand-ins/database.js';
 import { disk, files } from './stand-ins/files.js';
 import { setTextScale } from './stand-ins/textScale.js';
+import './stand-ins/touch.js';
 
 const biometrics = createBiometricsStandIn();
 const clock = createClockStandIn();

@@ -19,6 +19,10 @@
       [style*='ionicons'] {
         text-size-adjust: 100%;
       }
+      /* A switch has a white thumb on a tablet, also when it is on. */
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>

@@ -1,11 +1,14 @@
 import { readFact, writeFact } from '../../db/facts.js';
 import { newId } from '../ids.js';
+import { createLane } from '../timing.js';
 import { waitForMessages } from './waitForMessages.js';
 
 /** The PushService of a release. It needs nobody but the council's server. */
 export function createServerPush(services) {
   const { adapters, db, i18n, state, reportProblem } = services;
   const { notifications } = adapters;
+  // On Android the question sends the app to the background, and its return registers again.
+  const asking = createLane(askPermission);
   let hasAsked = false;
 
   async function permissionState() {
@@ -33,7 +36,7 @@ export function createServerPush(services) {
 
     /** Gives this tablet's token. Messages need no permission, so it does not wait for that. */
     register() {
-      askPermission().catch(reportProblem);
+      asking.run().catch(reportProblem);
       return db.write(readOrMakeToken);
     },
 
