@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useRuntime.js';
-import { SPACE } from '../../theme/index.js';
 import { Button } from '../common/Button.js';
 import { ErrorBanner } from '../common/ErrorBanner.js';
 import { BiometricSwitch } from './BiometricSwitch.js';
@@ -29,20 +27,12 @@ export function BiometricOffer() {
       value={biometric}
       onChange={(isWanted) => answer.run({ isWanted, staysInView: true })}
     >
-      <View style={styles.foot}>
-        <ErrorBanner error={answer.error} />
-        <Button
-          kind="secondary"
-          label={t(biometric ? 'common.done' : 'account.biometrics.notNow')}
-          onPress={() => answer.run({ isWanted: biometric, staysInView: false })}
-          style={styles.button}
-        />
-      </View>
+      <ErrorBanner error={answer.error} />
+      <Button
+        kind="secondary"
+        label={t(biometric ? 'common.done' : 'account.biometrics.notNow')}
+        onPress={() => answer.run({ isWanted: biometric, staysInView: false })}
+      />
     </BiometricSwitch>
   );
 }
-
-const styles = StyleSheet.create({
-  foot: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m, gap: SPACE.s },
-  button: { alignSelf: 'flex-start' },
-});

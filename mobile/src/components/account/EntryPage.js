@@ -1,16 +1,30 @@
-import { Image, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import logo from '../../../assets/icon.png';
+import { useLayout } from '../../hooks/useLayout.js';
 import { COLORS, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { Card } from '../common/Card.js';
 
+const COLUMN_WIDTH = 520;
+
 /** The logo above one white card: the frame of each screen that stands before the papers. */
 export function EntryPage({ title, subtitle, footnote, children }) {
+  const maxWidth = COLUMN_WIDTH * useLayout().textScale;
+
+  // On iOS only the scroll view's own adjustment also brings the focused field above the keyboard.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.page}
+    >
       <SafeAreaView style={styles.page}>
-        <ScrollView contentContainerStyle={styles.column} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          contentContainerStyle={[styles.column, { maxWidth }]}
+          keyboardShouldPersistTaps="handled"
+          automaticallyAdjustKeyboardInsets
+        >
           <View style={styles.head}>
             <Image source={logo} style={styles.logo} aria-hidden />
             <AppText
@@ -42,7 +56,6 @@ const styles = StyleSheet.create({
   column: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 520,
     alignSelf: 'center',
     justifyContent: 'center',
     padding: SPACE.l,

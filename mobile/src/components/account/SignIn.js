@@ -51,13 +51,13 @@ export function SignIn() {
         {...field('username')}
       />
       <PasswordField ref={passwordField} onSubmitEditing={form.submit} {...field('password')} />
+      <ErrorBanner error={form.error} />
       {form.isReturning ? (
         <BiometricSwitch
           value={form.values.biometric}
           onChange={(isWanted) => form.change('biometric', isWanted)}
         />
       ) : null}
-      <ErrorBanner error={form.error} />
       <Button label={t('account.signIn.submit')} onPress={form.submit} isBusy={form.isBusy} />
       {form.isOtherAccount ? (
         <OtherAccountSheet onConfirm={form.replaceAccount} onClose={form.closeWarning} />

@@ -1,16 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
+import { BackHandler, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
 import { useBiometricUnlock } from '../../hooks/useBiometricUnlock.js';
 import { useServices } from '../../hooks/useRuntime.js';
+import { SPACE } from '../../theme/index.js';
 import { BiometricSwitch } from '../account/BiometricSwitch.js';
 import { EntryPage } from '../account/EntryPage.js';
 import { PasswordField } from '../account/PasswordField.js';
+import { AppText } from '../common/AppText.js';
 import { Banner } from '../common/Banner.js';
 import { Button } from '../common/Button.js';
+import { ErrorBanner } from '../common/ErrorBanner.js';
 
 export function LockScreen({ passwordField }) {
   const { t } = useTranslation();
@@ -30,6 +33,7 @@ export function LockScreen({ passwordField }) {
     await lock.unlockWithPassword(password);
     if (wantsBiometrics) settings.update({ biometric: true }).catch(reportProblem);
   });
+  const isFieldAtFault = ['password_missing', 'password_wrong'].includes(error?.code);
 
   return (
     <EntryPage
@@ -44,10 +48,9 @@ export function LockScreen({ passwordField }) {
         onChangeText={setPassword}
         onSubmitEditing={unlock}
         submitBehavior="submit"
-        error={
-          error ? t([`errors.${error.code}`, 'errors.unexpected'], { detail: error.message }) : null
-        }
+        error={isFieldAtFault ? t(`errors.${error.code}`) : null}
       />
+      {isFieldAtFault ? null : <ErrorBanner error={error} />}
       {isWaiting ? (
         <Banner
           tone="warning"
@@ -55,14 +58,13 @@ export function LockScreen({ passwordField }) {
           message={t('account.lock.waitMessage')}
         />
       ) : null}
-      <Button
-        icon={isWaiting ? 'time-outline' : 'lock-open-outline'}
-        label={
-          isWaiting ? t('account.lock.wait', { count: waitSeconds }) : t('account.lock.unlock')
-        }
-        disabled={isWaiting}
-        onPress={unlock}
-      />
+      {isWaiting ? (
+        <AppText variant="strong" role="timer" style={styles.countdown}>
+          {t('account.lock.wait', { count: waitSeconds })}
+        </AppText>
+      ) : (
+        <Button icon="lock-open-outline" label={t('account.lock.unlock')} onPress={unlock} />
+      )}
       {biometrics.isOffered ? (
         <Button
           kind="secondary"
@@ -77,3 +79,7 @@ export function LockScreen({ passwordField }) {
     </EntryPage>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { textAlign: 'center', paddingVertical: SPACE.m },
+});

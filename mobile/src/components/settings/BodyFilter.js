@@ -21,6 +21,7 @@ function BodyRow({ body, onToggle }) {
   return (
     <Row
       role="checkbox"
+      aria-label={body.name}
       aria-checked={isSelected}
       leading={<Icon size={26} {...box} />}
       title={body.name}

@@ -17,8 +17,7 @@ export function RetentionRow() {
   const [loss, setLoss] = useState(null);
 
   const choose = useAction(async (months) => {
-    const preview = months < setting.value ? await retention.preview(months) : null;
-    if (preview?.meetingCount > 0) setLoss({ ...preview, months });
+    if (months < setting.value) setLoss({ months, ...(await retention.preview(months)) });
     else await setting.change(months);
   });
 
@@ -38,7 +37,7 @@ export function RetentionRow() {
             count: loss.meetingCount,
             size: formats.bytes(loss.bytes),
           })}
-          confirmLabel={t('settings.retention.confirm')}
+          confirmLabel={t(`settings.retention.${loss.meetingCount > 0 ? 'confirm' : 'shorten'}`)}
           onConfirm={() => setting.change(loss.months)}
           onClose={() => setLoss(null)}
         />

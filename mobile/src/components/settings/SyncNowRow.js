@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useServices } from '../../hooks/useRuntime.js';
+import { selectObstacle } from '../../store/selectors.js';
 import { ACCENTS, COLORS } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { ErrorBanner } from '../common/ErrorBanner.js';
@@ -22,7 +23,9 @@ export function SyncNowRow() {
   const { sync } = useServices();
   const { isRunning, outcome, lastSyncedAt } = useSelector((state) => state.sync);
   const syncNow = useAction(sync.run);
-  const result = isRunning ? 'running' : outcome;
+  // "Up to date" stops being true when the connection goes.
+  const obstacle = useSelector(selectObstacle);
+  const result = isRunning ? 'running' : (obstacle ?? outcome);
 
   return (
     <Row

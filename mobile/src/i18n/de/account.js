@@ -1,6 +1,6 @@
 export default {
   signIn: {
-    subtitle: 'Ihre Sitzungsunterlagen, mit und ohne Netz.',
+    subtitle: 'Ihre Unterlagen, mit und ohne Netz.',
     address: 'Serveradresse',
     addressExample: 'rat.example.org',
     username: 'Benutzername',

@@ -1,5 +1,5 @@
 export default {
-  address_invalid: 'Das ist keine Serveradresse. Sie sieht aus wie rat.example.org.',
+  address_invalid: 'Das ist keine Serveradresse. Ein Beispiel: rat.example.org.',
   address_missing: 'Geben Sie die Adresse des Servers ein.',
   address_not_https:
     'Margenda verbindet sich nur verschlüsselt. Beginnen Sie die Adresse mit https://.',

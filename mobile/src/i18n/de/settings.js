@@ -7,11 +7,13 @@ export default {
     title: 'Speicherdauer',
     detail: 'So lange bleiben vergangene Sitzungen auf diesem Tablet.',
     question: 'Nur die letzten {{months}} Monate behalten?',
+    loss_zero: 'Noch ist keine Sitzung auf diesem Tablet so alt. Jetzt wird also keine entfernt.',
     loss_one:
       '1 Sitzung und {{size}} an Unterlagen werden von diesem Tablet entfernt. Sie bleibt auf dem Server; eine längere Dauer holt sie mit Ihren Notizen zurück.',
     loss_other:
       '{{count}} Sitzungen und {{size}} an Unterlagen werden von diesem Tablet entfernt. Sie bleiben auf dem Server; eine längere Dauer holt sie mit Ihren Notizen zurück.',
     confirm: 'Vom Tablet entfernen',
+    shorten: 'Dauer verkürzen',
   },
   future: {
     title: 'Künftige Sitzungen',

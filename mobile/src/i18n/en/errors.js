@@ -1,5 +1,5 @@
 export default {
-  address_invalid: 'This is not a server address. It looks like council.example.org.',
+  address_invalid: 'This is not a server address. Enter one such as council.example.org.',
   address_missing: 'Enter the address of your council’s server.',
   address_not_https:
     'Margenda connects only over an encrypted line. Start the address with https://.',

@@ -7,11 +7,13 @@ export default {
     title: 'Retention period',
     detail: 'How long past meetings stay on this tablet.',
     question: 'Keep only the last {{months}} months?',
+    loss_zero: 'No meeting on this tablet is that old yet, so none will be removed now.',
     loss_one:
       '1 meeting and {{size}} of papers will be removed from this tablet. It stays on the server, and a longer period brings it back with your notes.',
     loss_other:
       '{{count}} meetings and {{size}} of papers will be removed from this tablet. They stay on the server, and a longer period brings them back with your notes.',
     confirm: 'Remove from tablet',
+    shorten: 'Shorten period',
   },
   future: { title: 'Future window', detail: 'How far ahead meetings are listed and downloaded.' },
   filter: {
@@ -28,7 +30,7 @@ export default {
     count: '{{selected}} of {{total}} selected',
     mine: 'My bodies',
     others: 'Other bodies',
-    noMatch: 'No body has this name',
+    noMatch: 'No bodies match this search',
     clearSearch: 'Clear search',
     empty: 'No bodies yet',
     emptyHint: 'They appear here once your administration has published them.',

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { SECOND } from '../../config/time.js';
 import { AppError } from '../AppError.js';
+import { createTimer } from '../timing.js';
 
 const LONGEST_SILENCE = 30 * SECOND;
 
@@ -25,12 +26,11 @@ export async function callServer(clock, { signal, headers, ...request }) {
   const controller = new AbortController();
   const abort = () => controller.abort();
   // axios's own timeout means the whole call on Android but only silence on iOS.
-  let cancelTimer = clock.after(LONGEST_SILENCE, abort);
-  let isOver = false;
-  function restartTimer() {
-    cancelTimer();
+  const silence = createTimer(clock, abort);
+  silence.start(LONGEST_SILENCE);
+  function noteProgress() {
     // axios reports progress with a delay, which can outlast the call.
-    if (!isOver) cancelTimer = clock.after(LONGEST_SILENCE, abort);
+    if (silence.isSet()) silence.start(LONGEST_SILENCE);
   }
   if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
@@ -41,7 +41,7 @@ export async function callServer(clock, { signal, headers, ...request }) {
       ...request,
       headers: { ...NO_STORE, ...headers },
       signal: controller.signal,
-      onDownloadProgress: restartTimer,
+      onDownloadProgress: noteProgress,
       maxRedirects: 0,
       withCredentials: false,
       validateStatus: null,
@@ -49,8 +49,7 @@ export async function callServer(clock, { signal, headers, ...request }) {
   } catch (cause) {
     throw new AppError(signal?.aborted ? 'cancelled' : 'unreachable', { cause });
   } finally {
-    isOver = true;
-    cancelTimer();
+    silence.stop();
     signal?.removeEventListener('abort', abort);
   }
   return bodyOf(response);

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '../../config/time.js';
 import { readFact, writeFact } from '../../db/facts.js';
+import { createTimer } from '../timing.js';
 
 // The wait after each wrong password in a row. The last one repeats, so that a child at the
 // kitchen table cannot shut the member out of a meeting.
@@ -13,9 +14,9 @@ const delayAfter = (count) => DELAYS[Math.min(count, DELAYS.length) - 1];
  * not move, and a wait that a restart cuts short begins again.
  */
 export function createGuessDelay({ adapters: { clock }, state, db, reportProblem }) {
+  const timer = createTimer(clock, countDown);
   let guesses = NO_GUESSES;
   let endsAt = 0;
-  let cancelTimer = null;
 
   // A disk too full for this must not keep the member from the papers.
   function remember(next) {
@@ -26,10 +27,9 @@ export function createGuessDelay({ adapters: { clock }, state, db, reportProblem
   const timeLeft = () => (guesses.isWaiting ? Math.max(endsAt - clock.uptime(), 0) : 0);
 
   function countDown() {
-    cancelTimer?.();
     const waitSeconds = Math.ceil(timeLeft() / SECOND);
     state.lock.set({ waitSeconds });
-    if (waitSeconds > 0) cancelTimer = clock.after(SECOND, countDown);
+    if (waitSeconds > 0) timer.start(SECOND);
     else if (guesses.isWaiting) remember({ ...guesses, isWaiting: false });
   }
 
@@ -40,7 +40,7 @@ export function createGuessDelay({ adapters: { clock }, state, db, reportProblem
   return {
     countDown,
     isWaiting: () => timeLeft() > 0,
-    stop: () => cancelTimer?.(),
+    stop: timer.stop,
 
     async load() {
       guesses = (await db.read(readFact, 'wrongGuesses')) ?? NO_GUESSES;

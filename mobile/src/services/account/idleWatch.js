@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '../../config/time.js';
+import { createTimer } from '../timing.js';
 
 // The system corrects its clock by a moment now and then, which is nobody setting it back.
 const CLOCK_TOLERANCE = 5 * SECOND;
@@ -8,8 +9,8 @@ const CLOCK_TOLERANCE = 5 * SECOND;
  * because the date can be set back, and the uptime may stand still while the tablet sleeps.
  */
 export function createIdleWatch({ adapters: { clock }, state }, onIdle) {
+  const timer = createTimer(clock, check);
   let lastUse = null;
-  let cancelTimer = null;
 
   function markUse() {
     lastUse = { date: clock.now(), uptime: clock.uptime() };
@@ -25,9 +26,8 @@ export function createIdleWatch({ adapters: { clock }, state }, onIdle) {
 
   function check() {
     if (!lastUse) return;
-    cancelTimer?.();
     const left = timeLeft();
-    if (left > 0) cancelTimer = clock.after(left, check);
+    if (left > 0) timer.start(left);
     else onIdle();
   }
 
@@ -40,7 +40,7 @@ export function createIdleWatch({ adapters: { clock }, state }, onIdle) {
     },
 
     stop() {
-      cancelTimer?.();
+      timer.stop();
       lastUse = null;
     },
 

@@ -95,6 +95,7 @@ export function createLock(services) {
       for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
       idleWatch.stop();
       guessDelay.stop();
+      state.lock.set({ isAway: false });
     },
   };
 

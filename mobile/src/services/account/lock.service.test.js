@@ -18,7 +18,11 @@ async function guessWrong(times) {
   }
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 beforeEach(async () => {
+  // Time passes only when a test says so, however slow the machine is.
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   tablet = createTablet();
   ({ clock, appState, biometrics } = tablet.adapters);
   await tablet.launch();

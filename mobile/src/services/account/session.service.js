@@ -58,7 +58,7 @@ export function createSession(services) {
 
   function objectionTo(member, mayReplaceAccount) {
     if (!isAtLeast(member.serverVersion, OLDEST_SUPPORTED_SERVER)) return 'unsupported_server';
-    const isTaken = state.account.get().memberId !== null && !account.isOwner(member);
+    const isTaken = state.account.get().status !== 'signedOut' && !account.isOwner(member);
     return isTaken && !mayReplaceAccount ? 'other_account' : null;
   }
 

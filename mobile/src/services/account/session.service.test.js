@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createTablet, PASSWORD } from '@margenda/dev/testing/createTablet.js';
 import { startCouncil } from '@margenda/dev/testing/startCouncil.js';
-import { setUpTown, syncedTablet, syncFully, TOWN } from '@margenda/dev/testing/town.js';
+import { setUpTown, syncedTablet, syncFully, TOWN, writeNote } from '@margenda/dev/testing/town.js';
 import { waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 
@@ -16,13 +16,6 @@ const leftovers = () => [
   ...readdirSync(tablet.disk.folder),
   ...tablet.adapters.secrets.entries.keys(),
 ];
-
-async function writeNoteOffline(text) {
-  tablet.goOffline();
-  const [{ checksum }] = await tablet.rows("SELECT checksum FROM documents WHERE id = 'map'");
-  const place = { documentId: 'map', documentChecksum: checksum, page: 1 };
-  await tablet.services.notes.create({ ...place, type: 'margin', color: 'yellow', text });
-}
 
 async function isAccepted(token) {
   const headers = { Authorization: `Bearer ${token}` };
@@ -87,7 +80,8 @@ describe('the first sign-in', () => {
 describe('after the password was changed on the server while a note waited', () => {
   beforeEach(async () => {
     tablet = await syncedTablet(council);
-    await writeNoteOffline('Ask about the bridge');
+    tablet.goOffline();
+    await writeNote(tablet, 'Ask about the bridge');
     await council.setPassword('anna', NEW_PASSWORD);
     tablet.goOnline();
     await tablet.services.sync.run();
@@ -206,6 +200,12 @@ describe('a launch', () => {
     expect(leftovers()).toContain('margenda.db');
   });
 
+  test('that failed lets no sign-in replace the data unasked', async () => {
+    jest.spyOn(tablet.adapters.secrets, 'get').mockRejectedValueOnce(new Error('Locked'));
+    await tablet.launch();
+    await expect(tablet.signIn(council, 'anna')).rejects.toMatchObject({ code: 'other_account' });
+  });
+
   test('asks for an update when a newer app wrote the database', async () => {
     await tablet.launch();
     await tablet.services.db.write((sql) => sql.exec('PRAGMA user_version = 999'));
@@ -263,7 +263,8 @@ describe('signing out', () => {
 
   test('leaves the running app as it is on a new tablet', async () => {
     await tablet.services.settings.update({ wifiOnly: true, biometric: true });
-    await writeNoteOffline('Unsent');
+    tablet.goOffline();
+    await writeNote(tablet, 'Unsent');
     tablet.services.connection.allowMobileDataOnce();
     await tablet.services.session.signOut();
     tablet.goOnline();
