@@ -58,10 +58,8 @@ async function liveThrough(story) {
   await calmDown(world);
   await expectNoHarm(world);
   await world.ledger.expectNoTextLost();
-  for (const device of world.devices) {
-    await expectLikeFreshlySynced(world, device);
-    await expectCompleteAndSafe(world, device);
-  }
+  await expectLikeFreshlySynced(world);
+  for (const device of world.devices) await expectCompleteAndSafe(world, device);
 }
 
 test(

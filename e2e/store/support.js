@@ -68,9 +68,11 @@ export async function signedInTablet(council, prepare) {
   return tablet;
 }
 
-/** The paths asked for since the last look. */
-export const pathsAskedOf = async (council) =>
-  (await council.requests()).map((request) => request.path);
+/** The paths that the store has asked for since the last look. Push makes calls of its own. */
+export async function pathsAskedOf(council) {
+  const paths = (await council.requests()).map((request) => request.path);
+  return paths.filter((path) => !path.startsWith('/push/'));
+}
 
 /** The documents whose files were asked for since the last look. */
 export async function filesAskedOf(council) {

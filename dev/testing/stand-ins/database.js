@@ -24,6 +24,12 @@ const asNativeCall =
     }
   };
 
+export function openEncrypted(file, key) {
+  const sqlite = new Sqlite(file);
+  sqlite.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${key}'";`);
+  return sqlite;
+}
+
 /** Real SQLite in SQLCipher's format, in `disk.folder`. */
 export function createDatabaseStandIn(disk, platform) {
   const file = () => path.join(disk.folder, 'margenda.db');
@@ -42,8 +48,7 @@ export function createDatabaseStandIn(disk, platform) {
     remove: async () => allFiles().forEach((each) => rmSync(each)),
 
     open: asNativeCall((key) => {
-      const sqlite = new Sqlite(file());
-      sqlite.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${key}'";`);
+      const sqlite = openEncrypted(file(), key);
       return {
         exec: asNativeCall((script) => {
           sqlite.exec(script);

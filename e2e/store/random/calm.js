@@ -48,12 +48,22 @@ export async function calmDown({ devices }) {
   for (const device of [...devices, ...devices]) await device.connect();
 }
 
-export async function expectLikeFreshlySynced({ server }, { tablet, username }) {
-  const fresh = await startDevice(server, username);
-  await fresh.tablet.services.settings.update(tablet.state.settings.get());
-  await settle(fresh.tablet);
-  await fresh.connect();
-  expect(await contentsOf(tablet)).toEqual(await contentsOf(fresh.tablet));
+async function contentsOfFreshTablet(server, username, settings) {
+  const { tablet, connect } = await startDevice(server, username);
+  await tablet.services.settings.update(settings);
+  await settle(tablet);
+  await connect();
+  return contentsOf(tablet);
+}
+
+export async function expectLikeFreshlySynced({ server, devices }) {
+  const fresh = {};
+  for (const { tablet, username } of devices) {
+    const settings = tablet.state.settings.get();
+    const kind = `${username} with ${settings.retentionMonths} months`;
+    fresh[kind] ??= await contentsOfFreshTablet(server, username, settings);
+    expect(await contentsOf(tablet)).toEqual(fresh[kind]);
+  }
 }
 
 /** What a comparison would miss, if a fresh tablet were wrong in the same way. */

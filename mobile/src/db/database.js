@@ -1,6 +1,14 @@
 import pLimit from 'p-limit';
 import { migrate } from './migrate.js';
 
+// auto_vacuum takes effect only before the first table; without it, purged space never comes back.
+export const CONNECTION_SETTINGS = `
+  PRAGMA auto_vacuum = INCREMENTAL;
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -32000;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA foreign_keys = ON;`;
+
 /** What the query functions in this folder take as their first argument. */
 function statementsOn(connection) {
   return {
@@ -33,13 +41,7 @@ async function rollBack(sql) {
 }
 
 async function prepare(sql) {
-  // auto_vacuum takes effect only before the first table; without it, purged space never comes back.
-  await sql.exec(`
-    PRAGMA auto_vacuum = INCREMENTAL;
-    PRAGMA journal_mode = WAL;
-    PRAGMA cache_size = -32000;
-    PRAGMA temp_store = MEMORY;
-    PRAGMA foreign_keys = ON;`);
+  await sql.exec(CONNECTION_SETTINGS);
   await inTransaction(sql, () => migrate(sql));
 }
 

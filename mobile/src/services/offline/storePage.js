@@ -58,7 +58,7 @@ export async function storePage(sql, page, { from, memberId }) {
   await takeServerNotes(sql, page.notes, { memberId, now: page.serverTime });
   if (bringsRecords(page)) sql.markChanged();
 
-  if (pass.isFullPass) await strikeOffMentioned(sql, page);
+  await strikeOffMentioned(sql, page);
   if (pass.isFullPass && !page.hasMore) await resendUnmentionedNotes(sql);
   await movePosition(sql, {
     cursor: page.cursor,

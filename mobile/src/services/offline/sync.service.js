@@ -38,24 +38,27 @@ export function createSync(services) {
     await Promise.all([...newsListeners].map((listener) => listener()));
   }
 
+  /** A file that cannot be removed must not keep new papers away. The next sync tries again. */
+  const keepHouse = (chore) => chore().catch(reportProblem);
+
   async function synchronise(signal) {
     // Answers have deadlines. Notes wait for the changes, which bring the server's time.
     await uploads.sendAnswers();
     // Before the network is needed, so that a shorter retention takes effect offline too.
-    await cleanUp.runIfDue();
+    await keepHouse(cleanUp.runIfDue);
     const outcome = await pullChanges(signal);
-    await cleanUp.runIfDue();
+    await keepHouse(cleanUp.runIfDue);
     await uploads.count();
     if (outcome === 'cancelled') return outcome;
 
-    await storedFiles.checkAgainstDisk();
+    await keepHouse(storedFiles.checkAgainstDisk);
     await downloads.plan();
     const { isComplete, hasNews } = await showLastSync();
     if (outcome === 'done') uploads.retryRefusedNext();
     await uploads.send();
     downloads.proceed();
     if (isComplete && hasNews) await tellOfNews();
-    await cleanUp.compactIfDue();
+    await keepHouse(cleanUp.compactIfDue);
     return outcome;
   }
 

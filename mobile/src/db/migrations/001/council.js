@@ -58,7 +58,8 @@ CREATE TABLE documents (
 );
 CREATE INDEX documentsByChecksum ON documents (checksum);
 CREATE INDEX documentsByStoredChecksum ON documents (storedChecksum);
-CREATE INDEX unreadyDocuments ON documents (id) WHERE storedChecksum IS NOT checksum;
+-- Only its condition matters. With few different keys, new rows go to its end, which is cheap.
+CREATE INDEX unreadyDocuments ON documents (isPublic) WHERE storedChecksum IS NOT checksum;
 CREATE INDEX unseenDocuments ON documents (novelty) WHERE novelty IS NOT NULL;
 
 -- Which meeting, item, draft or news item lists which documents, in reading order.
@@ -135,13 +136,14 @@ SELECT documents.*,
 FROM documents LEFT JOIN files ON files.checksum = documents.checksum;
 
 -- Every document of a meeting. Reading order is itemPosition, section, position.
+-- CROSS JOIN makes SQLite start from the items, and not read every list.
 CREATE VIEW meetingDocuments AS
 SELECT ownerId AS meetingId, NULL AS itemId, -1 AS itemPosition, 0 AS section, position, documentId
 FROM documentLists WHERE ownerType = 'meeting'
 UNION ALL
 SELECT meetingId, items.id, items.position, 1, list.position, documentId
-FROM items JOIN documentLists list ON ownerType = 'draft' AND ownerId = items.draftId
+FROM items CROSS JOIN documentLists list ON ownerType = 'draft' AND ownerId = items.draftId
 UNION ALL
 SELECT meetingId, items.id, items.position, 2, list.position, documentId
-FROM items JOIN documentLists list ON ownerType = 'item' AND ownerId = items.id;
+FROM items CROSS JOIN documentLists list ON ownerType = 'item' AND ownerId = items.id;
 `;

@@ -92,6 +92,7 @@ export function createDownloads(services) {
     },
 
     async load() {
+      runner.clear();
       state.downloads.reset();
       requestedIds = [];
       hasConsent = Boolean(await db.read(readFact, 'downloadConsent'));
