@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup.js';
 import { cleanup, configure } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform, ReactNativeVersion } from 'react-native';
 import { discardTablets } from './createTablet.js';
 
 jest.mock(
@@ -18,6 +18,9 @@ jest.mock('expo-linking', () => ({
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// The presets report version 1000, on which the drawer takes a path that no tablet does.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
 
 Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } });
 

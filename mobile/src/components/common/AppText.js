@@ -7,5 +7,5 @@ export function AppText({ variant = 'body', color, style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  text: { color: COLORS.text, flexShrink: 1 },
+  text: { color: COLORS.text, flexShrink: 1, minWidth: 0 },
 });
