@@ -15,7 +15,14 @@ import {
 import { launchKillable } from '@margenda/dev/testing/launchKillable.js';
 import { syncedTablet, syncFully } from '@margenda/dev/testing/town.js';
 import { HOUR } from '@margenda/mobile/src/config/time.js';
-import { filesAskedOf, hasSearchText, setUpCouncil, withMap } from './support.js';
+import {
+  filesAskedOf,
+  hasSearchText,
+  longMeeting,
+  meetingIn,
+  setUpCouncil,
+  withMap,
+} from './support.js';
 
 const council = setUpCouncil();
 
@@ -128,6 +135,18 @@ describe('a stored paper', () => {
     expect(await filesAskedOf(council)).toEqual([]);
   });
 
+  test('that becomes non-public is encrypted even if the rest of that sync fails', async () => {
+    const tablet = await syncedTablet(council);
+    const { checksum } = await paperOf(tablet, 'map');
+    await council.publish(withMap({ isPublic: false }));
+    await council.publish({ meetings: [longMeeting('first'), longMeeting('second')] });
+    await council.setFaults([{ path: '/sync', fault: 'unavailable', after: 1 }]);
+
+    expect(await tablet.services.sync.run()).toBe('unreachable');
+
+    expect(plainCopiesOf(tablet, checksum)).toEqual([]);
+  });
+
   test('that becomes non-public on a full disk is removed rather than left readable', async () => {
     const tablet = await syncedTablet(council);
     const { checksum } = await paperOf(tablet, 'map');
@@ -216,6 +235,18 @@ test('a stray file is removed', async () => {
   await syncFully(tablet);
 
   expect(filesOn(tablet)).toEqual(wanted);
+});
+
+test('a stray file that cannot be removed is reported, and new papers still arrive', async () => {
+  const tablet = await syncedTablet(council);
+  writeFileSync(`${filesOn(tablet)[0]}.stray`, 'Left behind');
+  jest.spyOn(tablet.adapters.files, 'remove').mockRejectedValueOnce(new Error('Not permitted'));
+  await council.publish({ meetings: [meetingIn(2, 'extra')] });
+
+  await syncFully(tablet);
+
+  expect(tablet.state.problem.get().message).toBe('Not permitted');
+  expect(await paperOf(tablet, 'extra')).toMatchObject({ isReady: 1 });
 });
 
 test('the storage used counts the papers and the database', async () => {

@@ -14,6 +14,8 @@ export function setUpCouncil() {
   return setUpTown();
 }
 
+export const ALL_PAPERS = ['map', 'minutes', 'proposal', 'summons', 'valuation'];
+
 export const withdrawn = (id) => ({ id, withdrawn: true });
 
 export const paper = (id, fields) => ({

@@ -67,7 +67,11 @@ export function createCleanUp({ state, db, searchIndex, storedFiles, syncTurn })
     /** Removes records and files. The time is the server's, so a wrong tablet clock purges nothing. */
     async runIfDue() {
       const position = await db.read(readPosition);
-      if (!position.isComplete) return;
+      if (!position.isComplete) {
+        // Nothing may be dropped yet, but what has become non-public is encrypted now.
+        if (isDue) await storedFiles.tidy();
+        return;
+      }
       const from = retentionStart(state.settings.get().retentionMonths, position.syncedAt);
       if (from > position.from) isDue = true;
       if (!isDue) return;
