@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 // The folder holds non-public papers, so other accounts on the machine are kept out.
@@ -45,11 +45,11 @@ export function openFilesFolder(root) {
     },
 
     /** Also clears away temporary files, so it is only for the holder of the publishing lock. */
-    async keepOnly(checksums) {
+    async remove(checksums) {
       await rm(incoming, { recursive: true, force: true });
-      await makeFolder(papers);
-      for (const name of await readdir(papers)) {
-        if (!checksums.has(path.parse(name).name)) await rm(path.join(papers, name));
+      for (const checksum of checksums) {
+        await rm(pdfPath(checksum), { force: true });
+        await rm(pagesPath(checksum), { force: true });
       }
     },
   };

@@ -1,10 +1,4 @@
-import { listDocuments } from './entries.js';
-
-// The database is asked again, because a save that failed for us may still have been committed.
-async function removeUnusedFiles({ store, files }) {
-  const documents = listDocuments(await store.loadCouncil());
-  await files.keepOnly(new Set(documents.map(({ record }) => record.checksum)));
-}
+import { removeUnusedFiles } from './storedFiles.js';
 
 /**
  * Runs `work` as the only publisher, and then removes the files that no document uses: those it

@@ -124,6 +124,13 @@ test('no paper is published into a folder that the server does not read', async 
   await expect(office.publish(draftWithPaper('new'))).rejects.toThrow('FILES_DIR holds none');
 });
 
+test('a trial database that shares the files folder leaves the other papers alone', async () => {
+  const trial = await openOffice(pdfReader);
+  trial.context.files = office.context.files;
+  await trial.publish(draftWithPaper('trial')).finally(trial.close);
+  expect(await isStored(map)).toBe(true);
+});
+
 test('clerks who publish at the same time lose no record and no file', async () => {
   const ids = ['first', 'second', 'third'];
   await Promise.all(ids.map((id) => office.publish(draftWithPaper(id))));
