@@ -254,6 +254,14 @@ describe('signing out', () => {
     expect(leftovers()).toEqual([]);
   });
 
+  test('is finished by the next launch when it broke off before anything was removed', async () => {
+    jest.spyOn(tablet.adapters.database, 'remove').mockRejectedValueOnce(new Error('Busy'));
+    await tablet.services.session.signOut();
+    expect(leftovers()).toContain('margenda.db');
+    await tablet.restart();
+    expect(leftovers()).toEqual([]);
+  });
+
   test('works on a full disk', async () => {
     const diskFull = new Error('database or disk is full');
     jest.spyOn(tablet.services.db, 'write').mockRejectedValue(diskFull);
