@@ -42,6 +42,9 @@ export function isDatabaseUnreachable(error) {
 export function describeError(error) {
   if (error instanceof SetupError) return error.message;
   const { code = 'a closed connection' } = driverErrorOf(error);
+  if (code === 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED') {
+    return 'MySQL takes a password only over its socket or TLS. Add ?socketPath=/run/mysqld/mysqld.sock or ?ssl={} to DATABASE_URL.';
+  }
   if (isDatabaseUnreachable(error)) {
     return `The database cannot be reached (${code}). Check that it runs, and check DATABASE_URL.`;
   }
