@@ -1,11 +1,18 @@
 import { newestPlaceOf } from './places.js';
 
-// Each search takes `{ terms, meetingId, limit }`, bound as ?1 meetingId, ?2 limit, then the terms.
-const FIRST_TERM = 3;
-const valuesOf = ({ terms, meetingId = null, limit }) => [meetingId, limit, ...terms];
+// Each search takes `{ terms, meetingId, limit }`: ?1 is meetingId, ?2 limit, then the spellings.
+const FIRST_SPELLING = 3;
+const valuesOf = ({ terms, meetingId = null, limit }) => [meetingId, limit, ...terms.flat()];
+
+/** Joins a condition on each spelling so that every term must occur, in one spelling or another. */
+const allTerms = (terms, conditionOf) =>
+  terms.map((spellings) => `(${spellings.map(conditionOf).join(' OR ')})`).join(' AND ');
 
 const holdsAll = (column, terms) =>
-  terms.map((_, index) => `instr(${column}, ?${FIRST_TERM + index})`).join(' AND ');
+  allTerms(
+    terms,
+    (spelling) => `instr(${column}, ?${FIRST_SPELLING + terms.flat().indexOf(spelling)})`,
+  );
 
 const matching = (source, terms) =>
   `(SELECT id FROM shortTexts WHERE source = '${source}' AND ${holdsAll('folded', terms)})`;
@@ -20,15 +27,13 @@ const MEETING = 'meetings.id AS meetingId, meetings.title AS meetingTitle, meeti
 const DOCUMENT = `documents.id AS documentId, documents.title AS documentTitle, documents.isPublic,
   coalesce(meetings.start, documents.publishedAt, '0000') AS date`;
 
-/** An FTS5 query for the pages that hold every run of three characters in the terms. */
-function trigramQuery(terms) {
-  const trigrams = terms.flatMap((term) => {
-    const characters = [...term];
-    return characters.slice(2).map((_, start) => characters.slice(start, start + 3).join(''));
-  });
-  return [...new Set(trigrams)]
-    .map((trigram) => `"${trigram.replaceAll('"', '""')}"`)
-    .join(' AND ');
+/** An FTS5 query for the pages that hold every run of three characters in a spelling. */
+function trigramQuery(spelling) {
+  const characters = [...spelling];
+  const trigrams = characters
+    .slice(2)
+    .map((_, start) => characters.slice(start, start + 3).join(''));
+  return trigrams.map((trigram) => `"${trigram.replaceAll('"', '""')}"`).join(' AND ');
 }
 
 export function findItems(sql, search) {
@@ -91,13 +96,13 @@ function findPagesAnywhere(sql, search) {
     `WITH found AS MATERIALIZED (
        SELECT pages.id, pages.checksum, pages.page, pages.text
        FROM pageTrigrams CROSS JOIN pages ON pages.id = pageTrigrams.rowid
-       WHERE pageTrigrams MATCH ?${FIRST_TERM + search.terms.length} AND ${holdsAll('pages.folded', search.terms)}
+       WHERE pageTrigrams MATCH ?${FIRST_SPELLING + search.terms.flat().length} AND ${holdsAll('pages.folded', search.terms)}
          AND EXISTS (SELECT 1 FROM documents WHERE storedChecksum = pages.checksum)
        ORDER BY pageTrigrams.rowid LIMIT ?2)
      SELECT found.page, found.text, ${DOCUMENT}, ${MEETING}
      FROM found CROSS JOIN documents ON documents.storedChecksum = found.checksum ${joinMeetingOf('documents.id')}
      ORDER BY date DESC, documents.id, found.page LIMIT ?2`,
-    [...valuesOf(search), trigramQuery(search.terms)],
+    [...valuesOf(search), allTerms(search.terms, trigramQuery)],
   );
 }
 

@@ -4,11 +4,11 @@ import { readingsOf } from './terms.js';
 const SNIPPET_LEAD = 60;
 const SNIPPET_LENGTH = 200;
 
-function occurrencesOf(term, folded) {
-  const lead = term.length - term.trimStart().length;
+function occurrencesOf(spelling, folded) {
+  const lead = spelling.length - spelling.trimStart().length;
   const found = [];
-  for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + 1)) {
-    found.push({ start: at + lead, end: at + term.trimEnd().length });
+  for (let at = folded.indexOf(spelling); at >= 0; at = folded.indexOf(spelling, at + 1)) {
+    found.push({ start: at + lead, end: at + spelling.trimEnd().length });
   }
   return found;
 }
@@ -26,7 +26,7 @@ function mergeOverlaps(ranges) {
 /** The `{ start, end }` of each stretch of `text` that one of the terms matches, in order. */
 function findMatches(text, terms) {
   const folded = foldWhole(text);
-  const ranges = mergeOverlaps(terms.flatMap((term) => occurrencesOf(term, folded)));
+  const ranges = mergeOverlaps(terms.flat().flatMap((spelling) => occurrencesOf(spelling, folded)));
   const offsets = unfoldOffsets(
     text,
     ranges.flatMap(({ start, end }) => [start, end]),

@@ -50,6 +50,7 @@ describe('spelling', () => {
     ['a_b', 'Datei a_b', 'Datei axb'],
     ['ebb AND flow', 'ebb and flow', 'ebb, flow'],
     ['NEAR(', 'NEAR(x)', 'far'],
+    ['long-term', 'It is a plan for the long-\nterm future', 'A long school term'],
     ['Hundesteuer', 'Es gilt die Hunde-\nsteuer weiter', 'Hunde und Katzen'],
   ])('%j finds %j but not %j', async (query, wanted, other) => {
     await publishMinutes([other, wanted]);

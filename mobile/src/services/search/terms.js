@@ -4,37 +4,44 @@ export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 
 const TRIGRAM = 3;
-const isShort = (term) => [...term].length < TRIGRAM;
+const lengthOf = (word) => [...fold(word).trim()].length;
 
 // "§ 34", "Anlage 3" and "Plan B" mean something only together.
-const belongTogether = (before, word) => before === '§' || /^(\d{1,2}|[^§])$/.test(word);
+const belongTogether = (before, word) =>
+  before.endsWith('§') || /^(\d{1,2}|[^§])$/.test(fold(word).trim());
 
 function wordsOf(query) {
-  const words = query
-    .slice(0, MAX_QUERY_LENGTH)
-    .split(/\s+/)
-    .map((word) => fold(word).trim())
-    .filter(Boolean);
-  const joined = [];
-  for (const word of words) {
-    if (joined.length > 0 && belongTogether(joined.at(-1), word))
-      joined.push(`${joined.pop()} ${word}`);
-    else joined.push(word);
+  const words = [];
+  for (const word of query.slice(0, MAX_QUERY_LENGTH).split(/\s+/).filter(lengthOf)) {
+    const isJoined = words.length > 0 && belongTogether(words.at(-1), word);
+    words.push(isJoined ? `${words.pop()} ${word}` : word);
   }
-  return joined;
+  return words;
+}
+
+/** "long-term" at the end of a line is read from the paper as "longterm". */
+function spellingsOf(word) {
+  const withoutOneHyphen = [...word.matchAll(/\p{L}{2}-(?=\p{L})/gu)].map(
+    ({ index }) => word.slice(0, index + 2) + word.slice(index + 3),
+  );
+  return [word, ...withoutOneHyphen].map((spelling) => fold(spelling).trim());
+}
+
+function termOf(word, { mayStartWord }) {
+  const length = lengthOf(word);
+  if (length >= TRIGRAM) return spellingsOf(word);
+  const wordStart = ` ${fold(word).trim()}`;
+  return [mayStartWord && length === TRIGRAM - 1 ? wordStart : `${wordStart} `];
 }
 
 /**
- * The ways to read a query, the best first. Each is a list of folded terms that must all occur.
- * A term matches anywhere in a word. A short one is a word of its own, so that "EU" is not buried
- * under "Euro", or failing that the start of a word.
+ * The ways to read a query, the best first. A reading is a list of terms that must all occur, and a
+ * term is a list of folded spellings, any of which will do. It matches anywhere in a word. A short
+ * one is a word of its own, so that "EU" is not buried under "Euro", or failing that a word's start.
  */
 export function readingsOf(query) {
   const words = wordsOf(query);
   if (query.trim().length < MIN_QUERY_LENGTH || words.length === 0) return [];
-  if (!words.some(isShort)) return [words];
-
-  const asWholeWord = (word) => (isShort(word) ? ` ${word} ` : word);
-  const asWordStart = (word) => ([...word].length === TRIGRAM - 1 ? ` ${word}` : asWholeWord(word));
-  return [words.map(asWholeWord), words.map(asWordStart)];
+  const read = (mayStartWord) => words.map((word) => termOf(word, { mayStartWord }));
+  return words.some((word) => lengthOf(word) < TRIGRAM) ? [read(false), read(true)] : [read(false)];
 }
