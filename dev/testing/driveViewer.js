@@ -22,8 +22,7 @@ export async function showViewer(tablet, params, size) {
   await layOutViewer(size);
 }
 
-export const sheetOf = (documentId, page) =>
-  screen.getByTestId(`sheet:${documentId}:${page}`, HIDDEN_TOO);
+const sheetOf = (documentId, page) => screen.getByTestId(`sheet:${documentId}:${page}`, HIDDEN_TOO);
 
 /** What has this test id on a page: page-view, highlight, note-pin or search-match. */
 export const findOnPage = (testId, documentId, page) =>

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { ROUTES } from '../../config/routes.js';
 import { joinDetails } from '../../i18n/formats.js';
 import { ColumnList } from '../common/Column.js';
+import { NoNotes } from './NoNotes.js';
 import { NoteCard } from './NoteCard.js';
-import { NoNotes } from './NotesPanel.js';
 
 function renderNote({ item: note }) {
   const { id: noteId, documentId, meetingId, page } = note;

@@ -46,9 +46,7 @@ function OwnActions({ note, onEdit }) {
       <AppText variant="detail" style={styles.date}>
         {formats.date(note.updatedAt)}
       </AppText>
-      {onEdit ? (
-        <IconButton icon="create-outline" label={t('notes.edit')} onPress={onEdit} />
-      ) : null}
+      {onEdit ? <IconButton icon="pencil" label={t('notes.edit')} onPress={onEdit} /> : null}
       <DeleteNote text={note.text} onDelete={() => notes.remove(note.id)} />
     </Wrap>
   );

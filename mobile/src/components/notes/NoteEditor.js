@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { excessOf } from '../../services/notes/noteDraft.js';
 import { AppText } from '../common/AppText.js';
 import { Card } from '../common/Card.js';
@@ -15,6 +16,9 @@ import { NoteStatus } from './NoteStatus.js';
 import { Quote } from './Quote.js';
 import { ShareSwitch, useHasGroup } from './ShareSwitch.js';
 
+// A longer text scrolls inside the field, which would otherwise grow down behind the keyboard.
+const FIELD_ROWS = 6;
+
 function problemOf(t, { text, error }) {
   const excess = excessOf(text);
   if (excess > 0) return t('notes.tooLong', { count: excess });
@@ -25,6 +29,7 @@ function problemOf(t, { text, error }) {
 export function NoteEditor({ noteTaking: { editing, byDocument, selectedId, setColor } }) {
   const { t } = useTranslation();
   const hasGroup = useHasGroup();
+  const { textScale } = useLayout();
   const { draft } = editing;
   const { id, text, color, error } = useSyncExternalStore(draft.subscribe, draft.get);
   const note = byDocument.get(draft.note.documentId).find((listed) => listed.id === selectedId);
@@ -44,6 +49,7 @@ export function NoteEditor({ noteTaking: { editing, byDocument, selectedId, setC
         value={text}
         onChangeText={(typed) => draft.change({ text: typed })}
         autoFocus={!draft.note.id}
+        rows={Math.round(FIELD_ROWS / textScale)}
         multiline
       />
       <ErrorBanner error={error} onRetry={draft.save} />

@@ -1,39 +1,46 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SECTIONS } from '../../config/sections.js';
 import { joinDetails } from '../../i18n/formats.js';
 import { ColumnSections } from '../common/Column.js';
-import { EmptyState } from '../common/EmptyState.js';
 import { Loaded } from '../common/Loaded.js';
 import { itemLabelOf } from '../viewer/headingOf.js';
+import { NoNotes } from './NoNotes.js';
 import { NoteCard } from './NoteCard.js';
 
-function sectionsOf(t, papers, { byDocument, liftedId }) {
+function sectionsOf(t, papers, { byDocument, liftedId }, leadingId) {
   // A paper that stands under two items has its notes listed once.
   const titles = new Map(
     papers.map((paper) => [paper.documentId, joinDetails(itemLabelOf(t, paper), paper.title)]),
   );
   const isLifted = ({ id }) => id === liftedId;
   const lifted = {
-    key: '',
+    key: 'lifted',
     title: t('notes.selected'),
     data: [...byDocument.values()].flat().filter(isLifted),
   };
-  const others = [...titles].map(([documentId, title]) => ({
-    key: documentId,
-    title,
+  const others = [...new Set([leadingId, ...titles.keys()])].map((documentId) => ({
+    key: `paper ${documentId}`,
+    title: titles.get(documentId),
     data: (byDocument.get(documentId) ?? []).filter((note) => !isLifted(note)),
   }));
   return [lifted, ...others].filter(({ data }) => data.length > 0);
 }
 
-export function NoNotes() {
-  const { t } = useTranslation();
-  return <EmptyState {...SECTIONS.notes} message={t('notes.none')} hint={t('notes.noneHint')} />;
+/** The paper whose notes come first. It follows the reader, but not a tap in the list itself. */
+function useLeadingDocument({ documentId }, { byDocument, selectedId }) {
+  const [leadingId, setLeadingId] = useState(documentId);
+  const notes = byDocument.get(documentId);
+  if (leadingId !== documentId && notes?.every(({ id }) => id !== selectedId)) {
+    setLeadingId(documentId);
+  }
+  return leadingId;
 }
 
-/** Own and shared notes on all the papers in the viewer, in reading order. */
-export function NotesPanel({ papers, noteTaking, follow }) {
+/** Own and shared notes: on the paper being read, and then on the others in reading order. */
+export function NotesPanel({ reader, noteTaking, follow }) {
   const { t } = useTranslation();
+  const leadingId = useLeadingDocument(reader.paper, noteTaking);
+  const sections = sectionsOf(t, reader.scene.papers, noteTaking, leadingId);
 
   function show(note) {
     noteTaking.select(note);
@@ -53,7 +60,8 @@ export function NotesPanel({ papers, noteTaking, follow }) {
     <Loaded result={noteTaking.result}>
       {() => (
         <ColumnSections
-          sections={sectionsOf(t, papers, noteTaking)}
+          key={leadingId}
+          sections={sections}
           renderItem={renderNote}
           ListEmptyComponent={NoNotes}
         />

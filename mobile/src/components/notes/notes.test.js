@@ -234,6 +234,15 @@ describe('the panel', () => {
     expect(await screen.findByText('Page 3 of 3')).toBeVisible();
   });
 
+  test('the notes on the paper being read come first', async () => {
+    await read((await tabletWithNote()).tablet);
+    await tap('Map of the route, page 1');
+    await screen.findByText('Page 1 of 1');
+    await writeMarginNote('Who drew this?');
+    const listed = screen.getAllByText(/^Who /).map(({ props }) => props.children);
+    expect(listed).toEqual(['Who drew this?', 'Who pays?']);
+  });
+
   test('a note is private until its switch is moved', async () => {
     const tablet = await read((await tabletWithNote()).tablet);
     await tap('Notes');

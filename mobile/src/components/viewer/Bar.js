@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
   },
   top: { borderBottomWidth: 1 },
   bottom: { borderTopWidth: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   divider: {
     width: 1,
     height: SPACE.xxl,

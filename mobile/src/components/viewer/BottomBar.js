@@ -1,13 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { Bar, BarRow } from './Bar.js';
 import { PageNumber } from './PageNumber.js';
 import { ToolButton, ToolButtons } from './ToolButton.js';
 
+// A constant width keeps the arrows under the finger while the number between them grows.
+const PAGING_WIDTH = 290;
+
 function Paging({ reader, tools }) {
+  const { textScale } = useLayout();
   return (
-    <BarRow style={styles.paging}>
+    <BarRow style={[styles.paging, { flexBasis: PAGING_WIDTH * textScale }]}>
       <ToolButton {...tools.previous} />
       <PageNumber reader={reader} />
       <ToolButton {...tools.next} />
@@ -18,12 +23,20 @@ function Paging({ reader, tools }) {
 function CompactBar({ reader, tools }) {
   const { t } = useTranslation();
   const [showsMore, setShowsMore] = useState(false);
-  const more = [...tools.marking, tools.thumbnails, ...tools.zooming, ...tools.fitting];
+  // Zooming and rotating take several taps. The other tools need the room back at once.
+  const closing = [...tools.marking, tools.thumbnails].map((tool) => ({
+    ...tool,
+    onPress() {
+      setShowsMore(false);
+      tool.onPress();
+    },
+  }));
+  const more = [...closing, ...tools.zooming, ...tools.fitting];
   return (
     <Bar edge="bottom">
       {showsMore ? (
         <BarRow style={styles.more}>
-          <ToolButtons tools={more} hasCaption />
+          <ToolButtons tools={more} hasCaption style={styles.third} />
         </BarRow>
       ) : null}
       <BarRow style={styles.spread}>
@@ -60,7 +73,7 @@ export function BottomBar({ reader, tools }) {
 
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
-  // A constant width keeps the arrows under the finger while the number between them grows.
-  paging: { flexBasis: 290, flexShrink: 1 },
-  more: { flexWrap: 'wrap', justifyContent: 'space-evenly' },
+  paging: { flexShrink: 1 },
+  more: { flexWrap: 'wrap' },
+  third: { minWidth: '32%', flexGrow: 1, paddingHorizontal: 0 },
 });

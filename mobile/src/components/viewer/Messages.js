@@ -9,6 +9,7 @@ import { ErrorBanner } from '../common/ErrorBanner.js';
 import { IconButton } from '../common/IconButton.js';
 import { Wrap } from '../common/Wrap.js';
 import { ColorChoice } from '../notes/ColorChoice.js';
+import { MAX_BAR_TEXT_SCALE } from './Bar.js';
 import { PaperWarnings } from './PaperWarnings.js';
 
 function ToolHint({ noteTaking: { tool, setTool, color, setColor } }) {
@@ -16,7 +17,12 @@ function ToolHint({ noteTaking: { tool, setTool, color, setColor } }) {
   const isHighlighter = tool === 'highlight';
   return (
     <Wrap style={styles.palette}>
-      <AppText variant="detail" role="alert" style={styles.hint}>
+      <AppText
+        variant="detail"
+        role="alert"
+        maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+        style={styles.hint}
+      >
         {t(`notes.hints.${tool}`)}
       </AppText>
       {isHighlighter ? <ColorChoice color={color} onChoose={setColor} /> : null}
@@ -32,10 +38,10 @@ function ToolHint({ noteTaking: { tool, setTool, color, setColor } }) {
 function RotationOffer({ rotation }) {
   const { t } = useTranslation();
   return (
-    <Wrap style={styles.palette}>
+    <Wrap style={[styles.palette, styles.offer]}>
       <Button
         kind="secondary"
-        icon="reload"
+        style={styles.offerButton}
         label={t('viewer.rotateAll')}
         onPress={rotation.rotateDocument}
       />
@@ -45,15 +51,14 @@ function RotationOffer({ rotation }) {
 }
 
 /** What floats over the pages. It takes no room from them, so they stay where they are. */
-export function Messages({ reader, noteTaking, rotation, isTargetGone, isCompact }) {
+export function Messages({ reader, noteTaking, rotation, isTargetGone, showsWarnings, isCovered }) {
   const { t } = useTranslation();
   const { change, dismiss } = usePaperFate(reader.paper, reader.scene.papers, isTargetGone);
   const closeWith = (onPress) => ({ label: t('common.close'), onPress });
 
   return (
-    <View style={styles.overPages}>
+    <View style={[styles.overPages, isCovered && styles.covered]}>
       <View style={[styles.group, styles.top]}>
-        {isCompact ? <PaperWarnings paper={reader.paper} /> : null}
         {change ? (
           <Banner
             tone="warning"
@@ -69,6 +74,7 @@ export function Messages({ reader, noteTaking, rotation, isTargetGone, isCompact
         ) : null}
       </View>
       <View style={[styles.group, styles.bottom]}>
+        {showsWarnings ? <PaperWarnings paper={reader.paper} /> : null}
         {rotation.isOffered ? <RotationOffer rotation={rotation} /> : null}
         {noteTaking.tool ? <ToolHint noteTaking={noteTaking} /> : null}
       </View>
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
+  covered: { display: 'none' },
   group: { padding: SPACE.m, gap: SPACE.s, pointerEvents: 'box-none' },
   top: { width: '100%', maxWidth: SIZES.readableWidth, alignSelf: 'center' },
   bottom: { alignItems: 'center' },
@@ -95,5 +102,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.fieldBorder,
     backgroundColor: COLORS.surface,
   },
+  offer: { flexWrap: 'nowrap' },
+  offerButton: { flexShrink: 1 },
   hint: { paddingHorizontal: SPACE.s, textAlign: 'center' },
 });

@@ -1,11 +1,22 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { topOfPage } from '../../services/viewer/place.js';
 import { ACCENTS, COLORS, RADIUS, SIZES, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
-import { MAX_BAR_TEXT_SCALE } from './Bar.js';
 import { GoToPageSheet } from './GoToPageSheet.js';
+
+const LINE_HEIGHT = 18;
+
+/** Has a screen reader say a text when it has changed, as soon as it `isDue`. */
+function useAnnouncement(text, isDue) {
+  const [announced, setAnnounced] = useState(null);
+  if (isDue && announced !== text) setAnnounced(text);
+  useEffect(() => {
+    if (announced) AccessibilityInfo.announceForAccessibility(announced);
+  }, [announced]);
+}
 
 /** "Page 3 of 12", counted within the document. A tap asks for a page to go to. */
 export function PageNumber({ reader: { paper, page, scene, controls, isReading } }) {
@@ -13,14 +24,9 @@ export function PageNumber({ reader: { paper, page, scene, controls, isReading }
   const [isAsking, setIsAsking] = useState(false);
   const pageCount = paper.pageSizes?.length;
   const label = pageCount ? t('viewer.pageOf', { page, pageCount }) : t('viewer.noPages');
-
-  const [announcement, setAnnouncement] = useState(null);
-  const whereabouts = `${label}, ${paper.title}`;
-  if (isReading && scene.pace === 'rest' && announcement !== whereabouts)
-    setAnnouncement(whereabouts);
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  // There is always room for two lines: a bar that grew with the number would move the pages.
+  const height = Math.max(SIZES.touch, 2 * LINE_HEIGHT * useLayout().textScale);
+  useAnnouncement(`${label}, ${paper.title}`, isReading && scene.pace === 'rest');
 
   return (
     <>
@@ -30,14 +36,9 @@ export function PageNumber({ reader: { paper, page, scene, controls, isReading }
         accessibilityHint={t('viewer.goTo.title')}
         disabled={!pageCount}
         onPress={() => setIsAsking(true)}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        style={({ pressed }) => [styles.button, { height }, pressed && styles.pressed]}
       >
-        <AppText
-          variant="strong"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
-          style={styles.label}
-        >
+        <AppText variant="strong" numberOfLines={2} style={styles.label}>
           {label}
         </AppText>
       </Pressable>
@@ -55,13 +56,11 @@ export function PageNumber({ reader: { paper, page, scene, controls, isReading }
 const styles = StyleSheet.create({
   button: {
     flex: 1,
-    height: SIZES.touch,
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.control,
     backgroundColor: ACCENTS.slate.wash,
   },
-  // Two lines of the largest text must fit the button.
-  label: { textAlign: 'center', fontSize: 16, lineHeight: 17, flexShrink: 0 },
+  label: { textAlign: 'center', fontSize: 16, lineHeight: LINE_HEIGHT },
   pressed: { backgroundColor: COLORS.pressed },
 });

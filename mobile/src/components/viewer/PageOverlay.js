@@ -8,8 +8,9 @@ import { MATCH, NOTE_ICONS, noteColor } from '../../theme/viewer.js';
 import { Icon } from '../common/Icon.js';
 
 const PIN_SIZE = 30;
-// Boxes are drawn this much larger than the letters, in points of the sheet.
-const BLEED = 2;
+// A mark reaches beyond its letters by this share of their height, and by at most this many points.
+const BLEED_SHARE = 0.1;
+const MAX_BLEED = 3;
 const OUTLINE_BLEED = 6;
 
 const areaOf = (box, sheet, bleed) => ({
@@ -19,6 +20,11 @@ const areaOf = (box, sheet, bleed) => ({
   width: box.w * sheet.width + 2 * bleed,
   height: box.h * sheet.height + 2 * bleed,
 });
+
+function areaAround(line, sheet) {
+  const thickness = Math.min(line.w * sheet.width, line.h * sheet.height);
+  return areaOf(line, sheet, Math.min(thickness * BLEED_SHARE, MAX_BLEED));
+}
 
 function Pin({ camera, sheet, mark: { note, box }, isSelected }) {
   const upright = useUprightStyle(camera, sheet);
@@ -51,7 +57,7 @@ function Highlight({ sheet, content, mark: { note, box }, isSelected }) {
         <View
           key={index}
           testID="highlight"
-          style={[areaOf(line, sheet, BLEED), look, note.isOwn ? styles.own : styles.shared]}
+          style={[areaAround(line, sheet), look, note.isOwn ? styles.own : styles.shared]}
         />
       ))}
       {isSelected ? (
@@ -70,7 +76,7 @@ export function PageOverlay({ camera, sheet, content, marks, selectedNoteId, que
         <View
           key={line.start}
           testID="search-match"
-          style={[areaOf(line, sheet, 2 * BLEED), styles.match]}
+          style={[areaAround(line, sheet), styles.match]}
         />
       ))}
       {marks.map((mark) => {
@@ -92,7 +98,7 @@ export function PageOverlay({ camera, sheet, content, marks, selectedNoteId, que
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  own: { borderRadius: BLEED },
+  own: { borderRadius: MAX_BLEED },
   shared: { borderBottomWidth: 1.5 },
   outline: { borderRadius: OUTLINE_BLEED },
   selected: { borderWidth: 2.5, borderColor: COLORS.primary },
@@ -100,7 +106,7 @@ const styles = StyleSheet.create({
     backgroundColor: MATCH.wash,
     borderColor: MATCH.edge,
     borderWidth: 1.5,
-    borderRadius: 2 * BLEED,
+    borderRadius: MAX_BLEED,
   },
   pin: {
     alignItems: 'center',

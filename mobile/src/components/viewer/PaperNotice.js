@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useRuntime.js';
+import { fileKeyOf } from '../../services/viewer/scene.js';
 import { selectIsHeldForWifi, selectObstacle } from '../../store/selectors.js';
 import { SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
@@ -77,7 +78,7 @@ function Broken({ paper, setFailure }) {
   const { t } = useTranslation();
   const { downloads } = useServices();
   const hindrance = useSelector(selectHindrance);
-  const retry = () => setFailure(paper.checksum, null);
+  const retry = () => setFailure(fileKeyOf(paper), null);
   const download = useAction(() => downloads.fetchAgain(paper.documentId).then(retry));
   return (
     <Notice

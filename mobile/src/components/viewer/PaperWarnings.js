@@ -10,11 +10,13 @@ export function PaperWarnings({ paper }) {
   return (
     <Wrap style={styles.warnings}>
       {paper.isPublic ? null : <NonPublicBadge />}
-      {paper.isOutdated ? <Badge label={t('viewer.outdated')} icon="time" accent="amber" /> : null}
+      {paper.isOutdated ? (
+        <Badge label={t('council.marks.outdated')} icon="time" accent="amber" />
+      ) : null}
     </Wrap>
   );
 }
 
 const styles = StyleSheet.create({
-  warnings: { justifyContent: 'flex-end', pointerEvents: 'none' },
+  warnings: { marginLeft: 'auto', justifyContent: 'flex-end', pointerEvents: 'none' },
 });

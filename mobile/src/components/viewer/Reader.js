@@ -50,7 +50,8 @@ export function Reader({ stored, scope, target, opening }) {
           noteTaking={noteTaking}
           rotation={rotation}
           isTargetGone={opening.isTargetGone}
-          isCompact={tools.isCompact}
+          showsWarnings={!tools.hasRoomForWarnings}
+          isCovered={isCovered}
         />
         {frame.panel ? (
           <SidePanel

@@ -16,7 +16,7 @@ function PanelContent({ scope, frame, reader, noteTaking, wayfinding: { follow }
     return <Contents meetingId={scope.meetingId} frame={frame} reader={reader} follow={follow} />;
   }
   if (noteTaking.editing.draft) return <NoteEditor noteTaking={noteTaking} />;
-  return <NotesPanel papers={reader.scene.papers} noteTaking={noteTaking} follow={follow} />;
+  return <NotesPanel reader={reader} noteTaking={noteTaking} follow={follow} />;
 }
 
 /** The contents, the search or the notes: beside the pages, or over them in a narrow window. */

@@ -6,11 +6,7 @@ import { joinDetails } from '../../i18n/formats.js';
 import { sizeWithLongSide } from '../../services/viewer/budget.js';
 import { topOfPage } from '../../services/viewer/place.js';
 import { slotOf } from '../../services/viewer/scene.js';
-import {
-  MAX_STRIP_TEXT_SCALE,
-  STRIP_TITLE_LINES,
-  THUMBNAIL_SIDE,
-} from '../../services/viewer/thumbnails.js';
+import { STRIP_TITLE_LINES, THUMBNAIL_SIDE } from '../../services/viewer/thumbnails.js';
 import { turnsOf } from '../../services/viewer/turns.js';
 import { ACCENTS, COLORS, OPACITY, RADIUS, SPACE } from '../../theme/index.js';
 import { PAPER, PAPER_EDGE } from '../../theme/viewer.js';
@@ -21,18 +17,17 @@ import { itemLabelOf } from './headingOf.js';
 import { LiveSlot } from './LiveSlot.js';
 
 const A4 = [595, 842];
-const LABEL = { variant: 'label', maxFontSizeMultiplier: MAX_STRIP_TEXT_SCALE };
 
 export const StripTitle = memo(function StripTitle({ cell: { paper, height } }) {
   const { t } = useTranslation();
   return (
     <View style={[styles.title, { height }]}>
       {paper.itemNumber ? (
-        <AppText {...LABEL} color={ACCENTS.blue.ink} numberOfLines={1}>
+        <AppText variant="label" color={ACCENTS.blue.ink} numberOfLines={1}>
           {itemLabelOf(t, paper)}
         </AppText>
       ) : null}
-      <AppText {...LABEL} numberOfLines={STRIP_TITLE_LINES}>
+      <AppText variant="label" numberOfLines={STRIP_TITLE_LINES}>
         {paper.title}
       </AppText>
     </View>
@@ -78,7 +73,7 @@ export const Thumbnail = memo(function Thumbnail({ cell, isCurrent, noteCount, l
         ) : null}
       </View>
       <AppText
-        {...LABEL}
+        variant="label"
         color={isCurrent ? COLORS.onStrong : COLORS.textSoft}
         style={[styles.number, isCurrent && styles.currentNumber]}
       >

@@ -6,7 +6,7 @@ import { IconButton } from '../common/IconButton.js';
 import { MAX_BAR_TEXT_SCALE } from './Bar.js';
 
 /** A button of the viewer's bars: an icon, over its label where there is room. */
-export function ToolButton({ hasCaption = false, ...tool }) {
+export function ToolButton({ hasCaption = false, style, ...tool }) {
   if (!hasCaption) return <IconButton {...tool} />;
   const { icon, label, onPress, isSelected, disabled = false } = tool;
   return (
@@ -21,6 +21,7 @@ export function ToolButton({ hasCaption = false, ...tool }) {
         pressed && styles.pressed,
         isSelected && styles.selected,
         disabled && styles.disabled,
+        style,
       ]}
     >
       <Icon name={icon} color={isSelected ? ACCENTS.blue.ink : COLORS.text} />
@@ -36,10 +37,8 @@ export function ToolButton({ hasCaption = false, ...tool }) {
   );
 }
 
-export function ToolButtons({ tools, hasCaption }) {
-  return tools
-    .filter(Boolean)
-    .map((tool) => <ToolButton key={tool.label} hasCaption={hasCaption} {...tool} />);
+export function ToolButtons({ tools, ...look }) {
+  return tools.filter(Boolean).map((tool) => <ToolButton key={tool.label} {...look} {...tool} />);
 }
 
 const styles = StyleSheet.create({

@@ -28,9 +28,9 @@ export function TopBar({ paper, tools, onBack }) {
             {paper.title}
           </AppText>
         </View>
+        {tools.hasRoomForWarnings ? <PaperWarnings paper={paper} /> : null}
         {tools.isCompact ? null : (
           <>
-            <PaperWarnings paper={paper} />
             <ToolButtons tools={tools.marking} hasCaption={tools.hasCaptions} />
             <BarDivider />
           </>

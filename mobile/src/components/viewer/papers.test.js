@@ -163,8 +163,19 @@ describe('a sync while reading', () => {
     await publishProposal({ ...PROPOSAL, pages: ['Shorter.'] });
     await council.setFaults(NO_FILES);
     await syncFully(tablet);
-    await screen.findByText('Outdated');
+    await screen.findByText('Outdated on this tablet');
     expect(screen.getByText('Page 3 of 3')).toBeVisible();
+  });
+
+  test('reading an outdated paper does not mark it as seen', async () => {
+    const tablet = await syncedTablet(council);
+    await publishProposal({ ...PROPOSAL, pages: ['Shorter.'] });
+    await council.setFaults(NO_FILES);
+    await syncFully(tablet);
+    await read(tablet, 'proposal');
+    expect(await tablet.rows("SELECT seenAt FROM documents WHERE id = 'proposal'")).toEqual([
+      { seenAt: null },
+    ]);
   });
 });
 

@@ -150,6 +150,18 @@ describe('finding one’s way', () => {
     expect(await findOnPage('search-match', 'proposal', 3)).toHaveLength(1);
   });
 
+  test('a search result for an item without papers opens that item', async () => {
+    const questions = { id: 'item-3', number: '3', title: 'Questions', isPublic: true };
+    await council.publish({
+      meetings: [{ ...NEXT_MEETING, items: [...NEXT_MEETING.items, questions] }],
+    });
+    await read();
+    await tap('Search');
+    await typeInto(/this meeting/, 'questions');
+    await tap(/Questions/);
+    expect(await screen.findByText('This item has no papers')).toBeVisible();
+  });
+
   test('a screen reader is given the text of the page being read, and of no other', async () => {
     await read({ page: 2 });
     await screen.findByLabelText('The route follows the old railway.');

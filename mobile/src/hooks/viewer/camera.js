@@ -33,7 +33,7 @@ export function currentPlace(camera) {
   return camera.aim.get() ?? placeOf(camera.layout.get(), positionOf(camera));
 }
 
-export function currentRow(camera) {
+function currentRow(camera) {
   'worklet';
   return rowOfPlace(camera.layout.get(), currentPlace(camera));
 }

@@ -13,7 +13,7 @@ export function useLiveViews({ scene, isShown, setFailure }) {
     createLiveViews({
       clock,
       openFile: (checksum) => papers.open(checksum),
-      onFailure: (checksum, error) => setFailure(checksum, { error }),
+      onFailure: (fileKey, error) => setFailure(fileKey, { error }),
     }),
   );
 

@@ -25,9 +25,11 @@ export function useNoteTaking({ scope, firstNoteId, frame, showError }) {
     const notes = stored ?? [];
     const isUnlisted = draft && !notes.some(({ id }) => id === draftId);
     return groupByDocument(
-      isUnlisted ? [...notes, { ...draft.note, id: draftId ?? UNSTORED, isOwn: true }] : notes,
+      isUnlisted
+        ? [...notes, { ...draft.note, id: draftId ?? UNSTORED, color, isOwn: true }]
+        : notes,
     );
-  }, [stored, draft, draftId]);
+  }, [stored, draft, draftId, color]);
 
   const selectedId = draft ? (draftId ?? UNSTORED) : selection.id;
 

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { fileKeyOf } from '../../services/viewer/scene.js';
 import { useSteady } from './useSteady.js';
 
 /** The stored papers. One whose file cannot be drawn has a `failure` in place of its pages. */
@@ -9,13 +10,13 @@ export function usePapers(stored) {
   const papers = useMemo(
     () =>
       steady.map((paper) => {
-        const failure = failures[paper.checksum];
+        const failure = failures[fileKeyOf(paper)];
         return failure ? { ...paper, failure, pageSizes: null } : paper;
       }),
     [steady, failures],
   );
   const setFailure = useCallback(
-    (checksum, failure) => setFailures((others) => ({ ...others, [checksum]: failure })),
+    (fileKey, failure) => setFailures((others) => ({ ...others, [fileKey]: failure })),
     [],
   );
 

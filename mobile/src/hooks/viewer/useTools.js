@@ -6,6 +6,7 @@ import { useLayout } from '../useLayout.js';
 
 const WIDTH_FOR_ALL_TOOLS = 680;
 const WIDTH_FOR_CAPTIONS = 800;
+const WIDTH_FOR_WARNINGS = 1000;
 
 /** How much room the bars have, and each of their buttons as props for a ToolButton. */
 export function useTools({ scope, frame, reader, noteTaking, wayfinding, rotation }) {
@@ -34,11 +35,12 @@ export function useTools({ scope, frame, reader, noteTaking, wayfinding, rotatio
   return {
     isCompact: width < WIDTH_FOR_ALL_TOOLS,
     hasCaptions: width / textScale >= WIDTH_FOR_CAPTIONS,
+    hasRoomForWarnings: width / textScale >= WIDTH_FOR_WARNINGS,
 
     previous: step('chevron-back', 'viewer.previousPage', -1),
     next: step('chevron-forward', 'viewer.nextPage', 1),
     contents: panel('list', 'contents'),
-    notes: panel('albums-outline', 'notes'),
+    notes: panel('create-outline', 'notes'),
     search: scope.meetingId ? panel('search', 'search') : null,
     thumbnails: tool('grid-outline', 'viewer.thumbnails', wayfinding.toggleThumbnails, {
       isSelected: frame.showsThumbnails,

@@ -25,7 +25,6 @@ export default {
   },
   rotateAll: 'Ganzes Dokument drehen',
 
-  outdated: 'Veraltet',
   fates: {
     replaced: '„{{title}}“ wurde ersetzt. Sie lesen jetzt die neue Fassung.',
     withdrawn: '„{{title}}“ wurde zurückgezogen.',

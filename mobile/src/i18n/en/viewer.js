@@ -24,7 +24,6 @@ export default {
   },
   rotateAll: 'Rotate the whole document',
 
-  outdated: 'Outdated',
   fates: {
     replaced: '“{{title}}” has been replaced. You are now reading the new version.',
     withdrawn: '“{{title}}” has been withdrawn.',

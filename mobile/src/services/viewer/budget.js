@@ -26,7 +26,7 @@ export function drawnSize(pageSize, { longSide, pixelRatio, mayBeLarge }) {
 }
 
 /** Whether a live view is good enough for what is wished for its slot. */
-export function fulfils(view, wish) {
+function fulfils(view, wish) {
   const sharpness = view.width / wish.width;
   const isSharp = sharpness >= LEAST_SHARPNESS && sharpness <= MOST_SHARPNESS;
   return view.slot === wish.slot && isSharp && (wish.isLarge || !view.isLarge);

@@ -40,7 +40,7 @@ export function createLiveViews({ clock, openFile, onFailure }) {
       (error) => {
         if (files.get(fileKey) !== file) return;
         if (PASSING_ERRORS.includes(error.code)) files.delete(fileKey);
-        else onFailure(checksum, error);
+        else onFailure(fileKey, error);
       },
     );
   }
@@ -110,7 +110,7 @@ export function createLiveViews({ clock, openFile, onFailure }) {
     },
 
     onError(view) {
-      if (views.includes(view)) onFailure(view.checksum, null);
+      if (views.includes(view)) onFailure(view.fileKey, null);
     },
 
     /** Drops every view and forgets the files, whose plain copies are about to be removed. */

@@ -17,8 +17,8 @@ export function contentOf({ papers, layout }, row) {
 export const rowsToRender = ({ layout, first, last }) =>
   rangeOf(Math.max(0, first - SPARE_ROWS), Math.min(layout.rowCount - 1, last + SPARE_ROWS));
 
-// A file that has become encrypted has moved, so it must be opened again.
-const fileKeyOf = (paper) => `${paper.checksum}:${paper.isEncrypted}`;
+/** A file that has become encrypted has moved, so it counts as another. */
+export const fileKeyOf = (paper) => `${paper.checksum}:${paper.isEncrypted}`;
 
 /** Names the spot that a live view fills. `kind` is page or thumbnail. */
 export const slotOf = (kind, paper, page) => `${kind}:${paper.key}:${fileKeyOf(paper)}:${page}`;

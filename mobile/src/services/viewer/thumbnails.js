@@ -6,15 +6,13 @@ import { rangeOf, wishFor } from './scene.js';
 export const THUMBNAIL_SIDE = 116;
 export const STRIP_WIDTH = THUMBNAIL_SIDE + 2 * SPACE.l;
 export const STRIP_TITLE_LINES = 2;
-// The strip is narrow, and larger text would leave no word whole.
-export const MAX_STRIP_TEXT_SCALE = 1.3;
 
 /**
  * The strip's cells `{ paper, page, top, height }`, one for each row of the layout. Cells are so
  * high that no more thumbnails show than may be drawn.
  */
 export function layOutStrip(papers, stripHeight, textScale) {
-  const line = TYPE.label.lineHeight * Math.min(textScale, MAX_STRIP_TEXT_SCALE);
+  const line = TYPE.label.lineHeight * textScale;
   const titleHeight = (STRIP_TITLE_LINES + 1) * line + SPACE.l;
   const pageHeight = Math.ceil(
     Math.max(THUMBNAIL_SIDE + line + SPACE.xl, stripHeight / (MAX_THUMBNAIL_VIEWS - 1)),
