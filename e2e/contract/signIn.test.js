@@ -74,6 +74,16 @@ describeServers((council) => {
     expect((await chamber.call('/sync')).status).toBe(200);
   });
 
+  test('calls that arrive together are each answered for their own member', async () => {
+    const members = await Promise.all(['anna', 'ben', 'clara', 'dora'].map(council.signIn));
+    await council.setPassword('ben', 'a new password');
+    const rounds = await atOnce(10, () => Promise.all(members.map(({ call }) => call('/sync'))));
+    for (const answers of rounds) {
+      const groups = answers.map(({ body }) => body.code ?? body.groupId);
+      expect(groups).toEqual(['green', 'session_expired', 'blue', null]);
+    }
+  });
+
   test('a new password signs out a lost tablet', async () => {
     const anna = await council.signIn('anna');
     await council.setPassword('anna', 'a new password');

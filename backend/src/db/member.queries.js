@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { and, eq, getTableColumns, gt, lte, or, sql } from 'drizzle-orm';
 import { upsertAll } from './bulk.js';
 import { changeCounter, failedLogins, members, sessions } from './schema.js';
@@ -67,6 +68,7 @@ export function prepareFindSession(db) {
   const { username, name, groupId, groupName, bodyIds } = getTableColumns(members);
   const query = db
     .select({
+      tokenHash: sessions.tokenHash,
       expiresAt: sessions.expiresAt,
       member: { username, name, groupId, groupName, bodyIds },
       counter: { lastNumber: changeCounter.lastNumber, epoch: changeCounter.epoch },
@@ -74,11 +76,16 @@ export function prepareFindSession(db) {
     .from(sessions)
     .innerJoin(members, eq(members.username, sessions.username))
     .crossJoin(changeCounter)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .where(sql`${sessions.tokenHash} in (${sql.placeholder('tokenHashes')})`)
     .prepare();
 
-  return async (tokenHash) => {
-    const [session] = await query.execute({ tokenHash });
-    return session;
-  };
+  async function findSessions(tokenHashes) {
+    const rows = await query.execute({ tokenHashes });
+    const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((tokenHash) => byHash.get(tokenHash));
+  }
+
+  // Requests that arrive together share one query. Nothing is remembered between queries.
+  const loader = new DataLoader(findSessions, { cache: false, batchScheduleFn: setImmediate });
+  return (tokenHash) => loader.load(tokenHash);
 }
