@@ -2,7 +2,14 @@ import { truncateSync } from 'node:fs';
 import { filesOn, paperOf, pathOfUri, settle, until } from '@margenda/dev/testing/inspectTablet.js';
 import { syncedTablet, syncFully } from '@margenda/dev/testing/town.js';
 import { DAY, MINUTE, SECOND } from '@margenda/mobile/src/config/time.js';
-import { filesAskedOf, hasSearchText, meetingIn, setUpCouncil } from './support.js';
+import {
+  filesAskedOf,
+  hasSearchText,
+  meetingIn,
+  paper,
+  setUpCouncil,
+  withdrawn,
+} from './support.js';
 import { holdTransfers, stateOf, wait } from './transfers.js';
 
 const council = setUpCouncil();
@@ -75,6 +82,16 @@ describe('a download that goes wrong', () => {
 
     expect(await stateOf(tablet, 'extra')).toBe('done');
     expect(tablet.state.downloads.get().failedCount).toBe(0);
+  });
+
+  test('does not delay another document with the same file', async () => {
+    const tablet = await tabletAfter([{ path: EXTRA_FILE, fault: 'corrupt' }]);
+    const documents = [withdrawn('extra'), paper('extra', { id: 'twin' })];
+    await council.publish({ meetings: [meetingIn(2, 'extra', { documents })] });
+
+    await syncFully(tablet);
+
+    expect(await stateOf(tablet, 'twin')).toBe('done');
   });
 
   test('uses up no retry while the server cannot be reached', async () => {

@@ -42,6 +42,7 @@ export async function calmDown({ devices }) {
   for (const { tablet } of devices) {
     // A shorter future window deletes no files, so tablets are compared at the longest.
     await tablet.services.settings.update({ futureMonths: 12 });
+    await settle(tablet);
     tablet.adapters.clock.advance(LONGEST_RETRY_DELAY);
   }
   // The first round sends all that waits, and the second brings it to the others.

@@ -30,10 +30,13 @@ export function createQueue(clock, onDue) {
     replace(planned) {
       // Progress counts from the moment when the queue was last empty.
       if (files.size === 0 && planned.length > 0) done = NOTHING;
+      const earlier = files;
       files = new Map(planned.map((file) => [file.checksum, file]));
       remainingBytes = planned.reduce((sum, file) => sum + file.sizeBytes, 0);
       for (const checksum of failureCounts.keys()) {
-        if (!files.has(checksum)) forgetFailures(checksum);
+        // Failures belong to the document through which the file was asked for.
+        const isSameSource = files.get(checksum)?.documentId === earlier.get(checksum)?.documentId;
+        if (!files.has(checksum) || !isSameSource) forgetFailures(checksum);
       }
     },
 
