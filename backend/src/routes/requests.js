@@ -3,10 +3,10 @@ import { MAX_NOTE_LENGTH, MAX_QUOTE_LENGTH, NOTE_TYPES } from '@margenda/shared/
 import { MAX_COMMENT_LENGTH, TASK_RESPONSES } from '@margenda/shared/tasks.js';
 import { z } from 'zod';
 import { invalidRequest } from '../errors.js';
+import { MAX_ID_LENGTH } from '../rules/council.js';
 import { parseCursor } from '../rules/cursor.js';
 import { MAX_PASSWORD_LENGTH } from '../services/password.service.js';
 
-const MAX_ID_LENGTH = 255;
 const MAX_COLOR_LENGTH = 32;
 const MAX_PUSH_TOKEN_LENGTH = 4096;
 

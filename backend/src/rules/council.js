@@ -1,24 +1,26 @@
-/** The lists of council.json. A council holds all live records of each. */
-export const COUNCIL_LISTS = [
-  'groups',
-  'bodies',
-  'members',
-  'drafts',
-  'meetings',
-  'news',
-  'decisions',
-  'tasks',
-  'links',
-  'allowances',
-];
+export const MAX_ID_LENGTH = 255;
 
-export const recordIdOf = (list, record) => (list === 'members' ? record.username : record.id);
+/** The lists of council.json, and the type of record in each. A council holds their live records. */
+export const COUNCIL_LISTS = {
+  groups: 'group',
+  bodies: 'body',
+  members: 'member',
+  drafts: 'draft',
+  meetings: 'meeting',
+  news: 'news',
+  decisions: 'decision',
+  tasks: 'task',
+  links: 'link',
+  allowances: 'allowance',
+};
+
+export const idFieldOf = (type) => (type === 'member' ? 'username' : 'id');
 
 export const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 /** Sorts stored rows into a council. */
 export function councilOf(rows) {
-  const council = Object.fromEntries(COUNCIL_LISTS.map((list) => [list, []]));
+  const council = Object.fromEntries(Object.keys(COUNCIL_LISTS).map((list) => [list, []]));
   for (const { list, content } of rows) council[list].push(content);
   return council;
 }

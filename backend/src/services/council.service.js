@@ -1,4 +1,4 @@
-import { COUNCIL_LISTS, byId, recordIdOf } from '../rules/council.js';
+import { COUNCIL_LISTS, byId, idFieldOf } from '../rules/council.js';
 import { findChangedViews, restamp } from '../rules/entries.js';
 import { memberRowsOf } from '../rules/members.js';
 import { buildFeed } from '../rules/visibility.js';
@@ -16,32 +16,52 @@ function compare(storedRows, wantedRows, fingerprintOf) {
   };
 }
 
-async function saveAllowances(writer, { changed, goneIds }) {
-  const rows = changed.map(({ content: { id, username, date, description, amountCents } }) => ({
-    id,
-    username,
-    date,
-    description,
-    amountCents,
-  }));
-  await writer.saveAllowances(rows);
-  await writer.deleteAllowances(goneIds);
-}
-
-async function saveRecords(writer, council) {
-  const storedRows = await writer.listRecordHashes();
-  for (const list of COUNCIL_LISTS) {
+async function compareRecords(store, council) {
+  const storedRows = await store.listRecordHashes();
+  return Object.entries(COUNCIL_LISTS).map(([list, type]) => {
     const wanted = council[list].map((content) => ({
       list,
-      id: recordIdOf(list, content),
+      id: content[idFieldOf(type)],
       hash: sha256(JSON.stringify(content)),
       content,
     }));
     const stored = storedRows.filter((row) => row.list === list);
-    const difference = compare(stored, wanted, (row) => row.hash);
-    await writer.saveRecords(difference.changed);
-    await writer.deleteRecords(list, difference.goneIds);
-    if (list === 'allowances') await saveAllowances(writer, difference);
+    return { list, ...compare(stored, wanted, (row) => row.hash) };
+  });
+}
+
+async function compareDocuments(store, documents) {
+  const accessOf = ({ checksum, audiences }) => [checksum, audiences];
+  return compare(await store.listDocuments(), documents, accessOf);
+}
+
+/** The entries, withdrawn ones included, that look different to someone, with those `views`. */
+async function compareEntries(store, liveEntries) {
+  const keyOf = ({ type, id }) => `${type}:${id}`;
+  const heads = new Map((await store.listHeads()).map((head) => [keyOf(head), head]));
+  const liveKeys = new Set(liveEntries.map(keyOf));
+  const withdrawnEntries = [...heads.values()]
+    .filter((head) => !liveKeys.has(keyOf(head)))
+    .map(({ type, id }) => ({ type, id, start: null, parts: [] }));
+
+  return [...withdrawnEntries, ...liveEntries]
+    .map((entry) => ({ ...entry, stamps: heads.get(keyOf(entry))?.stamps ?? [] }))
+    .map((entry) => ({ entry, views: findChangedViews(entry.parts, entry.stamps) }))
+    .filter(({ views }) => views.length > 0);
+}
+
+function allowanceRowOf({ content: { id, username, date, description, amountCents } }) {
+  return { id, username, date, description, amountCents };
+}
+
+async function saveRecords(writer, differences) {
+  for (const { list, changed, goneIds } of differences) {
+    await writer.saveRecords(changed);
+    await writer.deleteRecords(list, goneIds);
+    if (list === 'allowances') {
+      await writer.saveAllowances(changed.map(allowanceRowOf));
+      await writer.deleteAllowances(goneIds);
+    }
   }
 }
 
@@ -61,43 +81,36 @@ async function saveMembers(writer, council) {
   }
 }
 
-async function saveDocuments(writer, documents) {
-  const accessOf = ({ checksum, audiences }) => [checksum, audiences];
-  const { changed, goneIds } = compare(await writer.listDocuments(), documents, accessOf);
-  await writer.saveDocuments(changed);
-  await writer.deleteDocuments(goneIds);
-}
-
-async function saveEntries(writer, liveEntries, changedAt) {
-  const keyOf = ({ type, id }) => `${type}:${id}`;
-  const heads = new Map((await writer.listHeads()).map((head) => [keyOf(head), head]));
-  const liveKeys = new Set(liveEntries.map(keyOf));
-  const withdrawnEntries = [...heads.values()]
-    .filter((head) => !liveKeys.has(keyOf(head)))
-    .map(({ type, id }) => ({ type, id, start: null, parts: [] }));
-
-  const changed = [];
-  for (const entry of [...withdrawnEntries, ...liveEntries]) {
-    const stamps = heads.get(keyOf(entry))?.stamps ?? [];
-    const views = findChangedViews(entry.parts, stamps);
-    if (views.length === 0) continue;
+async function saveEntries(writer, differences, changedAt) {
+  const rows = [];
+  for (const { entry, views } of differences) {
+    // An answer may have stamped its task since the comparison.
+    const latest = entry.type === 'task' ? await writer.findEntry(entry.type, entry.id) : null;
+    const { stamps } = latest ?? entry;
     const change = { changeNumber: writer.nextChangeNumber(), changedAt };
-    changed.push(restamp({ ...entry, stamps, partCount: entry.parts.length }, views, change));
+    rows.push(restamp({ ...entry, stamps, partCount: entry.parts.length }, views, change));
   }
-  await writer.saveEntries(changed);
+  await writer.saveEntries(rows);
 }
 
 /**
  * Makes `council` the whole of what is published, in one transaction that writes only what differs.
- * `check` runs first, while no member can answer a task, and stops it all by throwing.
+ * `beforeSaving` runs first in it, while no member can answer a task, and stops it all by throwing.
+ * Only for the holder of the publishing lock.
  */
-export async function saveCouncil(store, council, now, { check } = {}) {
-  const { entries, documents } = buildFeed(council);
+export async function saveCouncil(store, council, now, { beforeSaving } = {}) {
+  // Notes and votes wait for the transaction, so what takes longer in a larger council comes first.
+  const feed = buildFeed(council);
+  const records = await compareRecords(store, council);
+  const documents = await compareDocuments(store, feed.documents);
+  const entries = await compareEntries(store, feed.entries);
+
   await store.write(async (writer) => {
-    await check?.(writer);
-    await saveRecords(writer, council);
+    await beforeSaving?.(writer);
+    await saveRecords(writer, records);
     await saveMembers(writer, council);
-    await saveDocuments(writer, documents);
+    await writer.saveDocuments(documents.changed);
+    await writer.deleteDocuments(documents.goneIds);
     await saveEntries(writer, entries, new Date(now).toISOString());
   });
 }

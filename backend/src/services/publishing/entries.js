@@ -1,20 +1,8 @@
-/** The lists of a council, and the type of record in each. */
-const LISTS = {
-  groups: 'group',
-  bodies: 'body',
-  members: 'member',
-  drafts: 'draft',
-  meetings: 'meeting',
-  news: 'news',
-  decisions: 'decision',
-  tasks: 'task',
-  links: 'link',
-  allowances: 'allowance',
-};
+import { COUNCIL_LISTS, idFieldOf } from '../../rules/council.js';
 
 const DOCUMENTS = { documents: 'document' };
 const INNER_LISTS = {
-  council: LISTS,
+  council: COUNCIL_LISTS,
   meeting: { ...DOCUMENTS, items: 'item' },
   item: DOCUMENTS,
   draft: DOCUMENTS,
@@ -23,8 +11,6 @@ const INNER_LISTS = {
 
 /** The lists inside a type of record, as `[list, type]`. */
 export const listsIn = (type) => Object.entries(INNER_LISTS[type] ?? {});
-
-export const idFieldOf = (type) => (type === 'member' ? 'username' : 'id');
 
 /** How messages name a record, as in `meeting "m1"`. No two records share a name. */
 export const nameOf = (type, id) => `${type} ${JSON.stringify(id)}`;

@@ -3,8 +3,8 @@ import { TASK_RESPONSES } from '@margenda/shared/tasks.js';
 import { normalizeUsername } from '@margenda/shared/usernames.js';
 import { OLDEST_SUPPORTED_SERVER } from '@margenda/shared/versions.js';
 import { z } from 'zod';
+import { MAX_ID_LENGTH } from '../../rules/council.js';
 
-const MAX_ID_LENGTH = 255;
 const MAX_TITLE_LENGTH = 10_000;
 const MAX_TEXT_LENGTH = 1_000_000;
 const LONGEST_QUOTE = 60;

@@ -1,4 +1,5 @@
-import { idFieldOf, listsIn, nameOf } from './entries.js';
+import { idFieldOf } from '../../rules/council.js';
+import { listsIn, nameOf } from './entries.js';
 
 /** The record as it is kept: without what is withdrawn, and with the date of each file. */
 function settle(type, record, before, now) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idFieldOf, listsIn, nameOf, problemWith } from './entries.js';
+import { idFieldOf } from '../../rules/council.js';
+import { listsIn, nameOf, problemWith } from './entries.js';
 import { listOf, WITHDRAWN } from './fields.js';
 
 const RECORDS = listOf(z.unknown()).nullish();

@@ -1,3 +1,4 @@
+import { idFieldOf } from '../../rules/council.js';
 import { findUnknownReferences } from './checks/references.js';
 import {
   findSecretNews,
@@ -11,7 +12,7 @@ import {
   findMisplacedWithdrawals,
   findRepeatedIds,
 } from './checks/structure.js';
-import { idFieldOf, indexEntries, listEntries, listsIn, nameOf } from './entries.js';
+import { indexEntries, listEntries, listsIn, nameOf } from './entries.js';
 import { mergePublication } from './merge.js';
 
 /** The `source` of what a clerk publishes. Any other source is an import. */

@@ -45,7 +45,7 @@ export async function publishParsed(context, { publication, problems }, options)
   // Not sooner, so that publishing the old folders again can fill a files folder that was lost.
   await assertHoldsPapers(store, context.files);
   await saveCouncil(store, plan.council, now, {
-    async check(writer) {
+    async beforeSaving(writer) {
       // A member may have answered since the first look.
       refuseIfAny(await findAnswerProblems(writer, plan));
       if (source === CLERK) await rememberWithdrawals(writer, plan);

@@ -1,5 +1,6 @@
 // Checks that every record has one place, and that none leaves or stays by accident.
-import { idFieldOf, listEntries, listsIn, nameOf, problemWith } from '../entries.js';
+import { idFieldOf } from '../../../rules/council.js';
+import { listEntries, listsIn, nameOf, problemWith } from '../entries.js';
 
 const isInner = (entry) => entry.parent.type !== 'council';
 
