@@ -19,6 +19,8 @@ export const crypto = {
 
   async decrypt(bytes, key, additionalData) {
     const sealed = AESSealedData.fromCombined(bytes);
-    return aesDecryptAsync(sealed, await importKey(key), { additionalData });
+    const plain = await aesDecryptAsync(sealed, await importKey(key), { additionalData });
+    // Android 9 and older add zeros in place of the tag, which would spoil the file.
+    return plain.slice(0, bytes.length - sealed.ivSize - sealed.tagSize);
   },
 };

@@ -8,7 +8,7 @@ import { secrets } from './secrets.js';
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => bytes.fill(7),
   AESEncryptionKey: { import: async (text, encoding) => ({ text, encoding }) },
-  AESSealedData: { fromCombined: (combined) => ({ combined }) },
+  AESSealedData: { fromCombined: (combined) => ({ combined, ivSize: 12, tagSize: 16 }) },
   aesEncryptAsync: jest.fn(),
   aesDecryptAsync: jest.fn(),
 }));
@@ -25,7 +25,9 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 describe('encryption', () => {
-  const [PLAIN, SEALED, LABEL] = [[1], [2], [3]].map((bytes) => Uint8Array.from(bytes));
+  const PLAIN = Uint8Array.of(1);
+  const SEALED = new Uint8Array(12 + PLAIN.length + 16);
+  const LABEL = Uint8Array.of(3);
   const KEY = { text: 'abcd', encoding: 'hex' };
 
   test('keys come from the system’s secure random numbers', () => {
@@ -42,10 +44,18 @@ describe('encryption', () => {
   test('a piece is opened with the key and its label', async () => {
     aesDecryptAsync.mockResolvedValue(PLAIN);
 
-    expect(await crypto.decrypt(SEALED, 'abcd', LABEL)).toBe(PLAIN);
-    expect(aesDecryptAsync).toHaveBeenCalledWith({ combined: SEALED }, KEY, {
-      additionalData: LABEL,
-    });
+    expect(await crypto.decrypt(SEALED, 'abcd', LABEL)).toEqual(PLAIN);
+    expect(aesDecryptAsync.mock.lastCall).toMatchObject([
+      { combined: SEALED },
+      KEY,
+      { additionalData: LABEL },
+    ]);
+  });
+
+  test('a piece keeps its length on an older Android, which pads it with zeros', async () => {
+    aesDecryptAsync.mockResolvedValue(Uint8Array.of(...PLAIN, ...new Uint8Array(16)));
+
+    expect(await crypto.decrypt(SEALED, 'abcd', LABEL)).toEqual(PLAIN);
   });
 });
 
