@@ -21,6 +21,12 @@ function bodyOf({ status, data }) {
   throw new AppError('unreachable', { status });
 }
 
+/** Android's fetch never settles when the line breaks in the middle of an answer. */
+const failureOnAbort = (signal) =>
+  new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The call was broken off.')));
+  });
+
 /** One call. It fails with the server's code, or with `unreachable` or `cancelled`. */
 export async function callServer(clock, { signal, headers, ...request }) {
   const controller = new AbortController();
@@ -37,7 +43,7 @@ export async function callServer(clock, { signal, headers, ...request }) {
 
   let response;
   try {
-    response = await axios.request({
+    const answering = axios.request({
       ...request,
       headers: { ...NO_STORE, ...headers },
       signal: controller.signal,
@@ -46,6 +52,7 @@ export async function callServer(clock, { signal, headers, ...request }) {
       withCredentials: false,
       validateStatus: null,
     });
+    response = await Promise.race([answering, failureOnAbort(controller.signal)]);
   } catch (cause) {
     throw new AppError(signal?.aborted ? 'cancelled' : 'unreachable', { cause });
   } finally {

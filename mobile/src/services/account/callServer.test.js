@@ -3,10 +3,10 @@ import axios from 'axios';
 import { SECOND } from '../../config/time.js';
 import { callServer } from './callServer.js';
 
-test('a slow answer may take as long as it needs, and only 30 silent seconds end it', () => {
+test('a slow answer may take as long as it needs, and only 30 silent seconds end it', async () => {
   const clock = createClockStandIn();
   const request = jest.spyOn(axios, 'request').mockReturnValue(new Promise(() => undefined));
-  callServer(clock, { method: 'GET', url: '/documents/budget/pages' });
+  const call = callServer(clock, { method: 'GET', url: '/documents/budget/pages' });
   const [{ signal, onDownloadProgress }] = request.mock.lastCall;
 
   clock.advance(20 * SECOND);
@@ -15,4 +15,5 @@ test('a slow answer may take as long as it needs, and only 30 silent seconds end
   expect(signal.aborted).toBe(false);
   clock.advance(10 * SECOND);
   expect(signal.aborted).toBe(true);
+  await expect(call).rejects.toThrow('unreachable');
 });

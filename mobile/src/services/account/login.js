@@ -4,6 +4,10 @@ import { callServer, headersFor } from './callServer.js';
 
 const TELLING_CODES = [ERROR_CODES.credentialsRejected, ERROR_CODES.invalidRequest, 'cancelled'];
 
+// axios would choose a tablet's XMLHttpRequest, which takes the password along to wherever a
+// redirect leads.
+const WITHOUT_REDIRECTS = { adapter: ['http', 'fetch'], fetchOptions: { redirect: 'manual' } };
+
 function codeOfFailedLogin({ code, status }) {
   if (TELLING_CODES.includes(code)) return code;
   if (status === 429) return ERROR_CODES.tooManyAttempts;
@@ -15,7 +19,8 @@ const isLogin = (answer) =>
 
 /** Gives `{ token, member }`, and stores nothing. */
 export async function logIn(clock, { serverUrl, username, password }, signal) {
-  const request = { method: 'POST', url: `${serverUrl}/auth/login`, data: { username, password } };
+  const url = `${serverUrl}/auth/login`;
+  const request = { method: 'POST', url, data: { username, password }, ...WITHOUT_REDIRECTS };
   const answer = await callServer(clock, { ...request, signal }).catch((cause) => {
     throw new AppError(codeOfFailedLogin(cause), { cause });
   });
