@@ -12,7 +12,7 @@ export function WebPage({ url, headers, label, mayNavigate, onLoad, onError }) {
   return (
     <WebView
       source={{ uri: url, headers }}
-      aria-label={label}
+      accessibilityLabel={label}
       incognito
       allowsLinkPreview={false}
       originWhitelist={EVERY_ORIGIN}

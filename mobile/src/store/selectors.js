@@ -1,5 +1,7 @@
 import { isHeldForWifi, isOnline } from '../services/account/connection.service.js';
 
+export const selectIsLocked = (state) => state.lock.isLocked && state.account.status === 'signedIn';
+
 export const selectIsOnline = (state) => isOnline(state.connection);
 export const selectIsHeldForWifi = (state) => isHeldForWifi(state.connection, state.settings);
 

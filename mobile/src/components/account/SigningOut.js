@@ -7,7 +7,12 @@ export function SigningOut() {
   const { t } = useTranslation();
   return (
     <EntryPage title={t('account.signingOut.title')} subtitle={t('account.signingOut.subtitle')}>
-      <ActivityIndicator size="large" color={COLORS.primary} aria-label={t('common.loading')} />
+      <ActivityIndicator
+        size="large"
+        color={COLORS.primary}
+        accessible
+        accessibilityLabel={t('common.loading')}
+      />
     </EntryPage>
   );
 }

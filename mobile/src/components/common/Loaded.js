@@ -11,7 +11,8 @@ export function Loaded({ result, children }) {
       <ActivityIndicator
         size="large"
         color={COLORS.primary}
-        aria-label={t('common.loading')}
+        accessible
+        accessibilityLabel={t('common.loading')}
         style={styles.spaced}
       />
     );

@@ -1,5 +1,13 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton.js';
 import { COLORS, SIZES, SPACE } from '../../theme/index.js';
@@ -12,6 +20,8 @@ import { InSheetHost } from './SheetHost.js';
 export function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   useBackButton(true, onClose);
+  // A sheet makes way only for a keyboard that opens after it. An open one would hide its buttons.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <InSheetHost>

@@ -7,7 +7,7 @@ const TRACK = { false: COLORS.fieldBorder, true: COLORS.primary };
 export function SwitchRow({ value, onChange, disabled = false, ...row }) {
   const control = (
     <Switch
-      aria-label={row.title}
+      accessibilityLabel={row.title}
       value={value}
       onValueChange={onChange}
       disabled={disabled}

@@ -1,11 +1,13 @@
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useServices } from '../../hooks/useRuntime.js';
 import { ACCENTS, COLORS, RADIUS, SIZES, SPACE, TYPE } from '../../theme/index.js';
 import { AppText } from './AppText.js';
 
 /** A labelled field with its error beneath it. Other props, and `ref`, go to the TextInput. */
-export function TextField({ label, error, trailing, onChangeText, ...input }) {
+export function TextField({ label, error = null, trailing, onChangeText, ...input }) {
   const { lock } = useServices();
+  useAnnouncement(error);
 
   function handleChange(text) {
     // The keyboard is outside the app's views, so the lock sees no touches while someone types.

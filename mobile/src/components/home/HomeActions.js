@@ -21,7 +21,8 @@ export function HomeActions() {
       {isSyncing ? (
         <ActivityIndicator
           color={COLORS.primary}
-          aria-label={t('status.syncing')}
+          accessible
+          accessibilityLabel={t('status.syncing')}
           style={styles.spinner}
         />
       ) : (

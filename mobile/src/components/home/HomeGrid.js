@@ -35,6 +35,6 @@ const styles = StyleSheet.create({
   page: { padding: SPACE.l },
   stack: { flexGrow: 1, gap: SPACE.m },
   columns: { flexDirection: 'row' },
-  wide: { flexGrow: 3, flexBasis: 0 },
-  narrow: { flexGrow: 1, flexBasis: 0 },
+  wide: { flexGrow: 3, width: 0 },
+  narrow: { flexGrow: 1, width: 0 },
 });

@@ -22,7 +22,7 @@ function SectionTile({ section, title, figure, detail, isGrey = false }) {
     <Tile
       accent={accent}
       onPress={() => router.navigate(ROUTES[section]())}
-      style={[styles.tile, { flexBasis: NARROWEST_TILE * textScale }]}
+      style={[styles.tile, { width: NARROWEST_TILE * textScale }]}
     >
       <TileHead icon={SECTIONS[section].icon} accent={accent} title={figure} variant="figure" />
       <View>

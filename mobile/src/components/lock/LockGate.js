@@ -2,10 +2,9 @@ import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useRuntime.js';
+import { selectIsLocked } from '../../store/selectors.js';
 import { COLORS } from '../../theme/index.js';
 import { LockScreen } from './LockScreen.js';
-
-const selectIsLocked = (state) => state.lock.isLocked && state.account.status === 'signedIn';
 
 /**
  * Hides the whole app while it is locked or away. The screens stay mounted and laid out beneath,
@@ -33,6 +32,12 @@ export function LockGate({ children }) {
     else lock.noteActivity();
   }
 
+  // TalkBack and the Enter key press a control without a touch.
+  function handleClick(event) {
+    if (isLocked) event.stopPropagation();
+    else lock.noteActivity();
+  }
+
   return (
     <View style={styles.page}>
       <View
@@ -42,6 +47,7 @@ export function LockGate({ children }) {
         onStartShouldSetResponderCapture={noteTouch}
         onPointerMove={lock.noteActivity}
         onFocus={handleFocus}
+        onClickCapture={handleClick}
       >
         {children}
       </View>

@@ -3,7 +3,7 @@ import { showApp, tap, typeInto } from '@margenda/dev/testing/showApp.js';
 import { setUpTown, syncedTablet } from '@margenda/dev/testing/town.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native';
 import { ROUTES } from '../../config/routes.js';
 import { MINUTE } from '../../config/time.js';
 
@@ -63,6 +63,20 @@ describe('an app that is in use', () => {
     fireEvent(screen.getByText('My bodies'), 'startShouldSetResponderCapture');
     pass(10 * MINUTE);
     expect(screen.getByText('Building Committee')).toBeVisible();
+  });
+
+  test('stays open while the member presses controls with TalkBack or a keyboard', () => {
+    pass(10 * MINUTE);
+    fireEvent(screen.getByText('My bodies'), 'clickCapture');
+    pass(10 * MINUTE);
+    expect(screen.getByText('Building Committee')).toBeVisible();
+  });
+
+  test('keeps the Enter key from a control that had the focus when it locked', () => {
+    const click = { stopPropagation: jest.fn() };
+    pass(15 * MINUTE);
+    fireEvent(screen.getByText('Building Committee', EVEN_HIDDEN), 'clickCapture', click);
+    expect(click.stopPropagation).toHaveBeenCalled();
   });
 
   test('is hidden in the app switcher', () => {
@@ -135,6 +149,15 @@ describe('after a cold start', () => {
     await unlock('a wrong guess');
     await screen.findByText(/Wrong password/);
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+  });
+
+  test('a screen reader says that the password was wrong', async () => {
+    await unlock('a wrong guess');
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        expect.stringMatching(/Wrong password/),
+      ),
+    );
   });
 
   test('a wait is counted down, and then the password unlocks again', async () => {

@@ -17,8 +17,9 @@ export function TaskDetails({ task }) {
   const formats = useFormats();
   const now = useNow();
 
+  // Only the scroll view's own adjustment lifts the comment field above an iPad's keyboard.
   return (
-    <Column>
+    <Column automaticallyAdjustKeyboardInsets>
       <Card isPadded>
         <AppText variant="title" role="heading">
           {task.title}

@@ -7,6 +7,7 @@ import {
   syncFully,
 } from '@margenda/dev/testing/town.js';
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 const council = setUpTown();
 const COMMENT = 'Comment (needed for an objection)';
@@ -65,6 +66,15 @@ test('an objection without a comment asks for one', async () => {
   await showTask('approve');
   await tap('Object');
   expect(await screen.findByText(/An objection needs a comment/)).toBeVisible();
+});
+
+test('the keyboard closes before it can hide the question about an objection', async () => {
+  await showTask('approve');
+  await typeInto(COMMENT, 'Item 3 is misquoted.');
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await tap('Object');
+  await screen.findByRole('button', { name: 'Confirm' });
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
 test('a half-typed objection is still there after leaving the task', async () => {
