@@ -26,6 +26,17 @@ describeServers((council) => {
     expect((await chamber.sync()).notes).toEqual([expected]);
   });
 
+  test('a note whose id is written in capitals comes back under that id', async () => {
+    const id = 'C9CF938D-BDD3-4E99-9814-3CB1C6E57A7F';
+    expect((await kitchen.putNote({ ...note, id })).body.note.id).toBe(id);
+    expect((await chamber.sync()).notes).toMatchObject([{ id }]);
+  });
+
+  test('the time of a note can do without seconds', async () => {
+    const { body } = await kitchen.putNote({ ...note, updatedAt: '2027-01-10T11:30+01:00' });
+    expect(body.note.updatedAt).toBe('2027-01-10T10:30:00.000Z');
+  });
+
   test('the server sets the author, whatever the tablet claims', async () => {
     const { body } = await kitchen.putNote({ ...note, authorId: 'ben', authorName: 'Ben' });
     expect(body.note).toMatchObject({

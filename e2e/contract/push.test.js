@@ -16,8 +16,9 @@ describe('while a tablet waits', () => {
     async function answerTo(happening) {
       const waiting = (await signInSynced(council, 'ben')).waitForPush();
       let requests = [];
-      while (!requests.some(({ path }) => path === '/push/wait'))
+      while (!requests.some(({ path }) => path === '/push/wait')) {
         requests = await council.requests();
+      }
       await happening();
       const { status, body } = await waiting;
       return [status, body];

@@ -91,6 +91,12 @@ test('set-password takes a line from standard input, spaces included', async () 
   expect(await isAnnasPassword(' grüner Tee ')).toBe(true);
 });
 
+test('set-password takes a password from a file with a byte-order mark', async () => {
+  await office.publish(ONE_MEMBER);
+  await office.admin(['set-password', 'anna'], { input: '\uFEFFlong enough' });
+  expect(await isAnnasPassword('long enough')).toBe(true);
+});
+
 test('set-password fails when the input ends without a password', async () => {
   const { status, stderr } = await office.admin(['set-password', 'anna']);
   expect([status, stderr]).toEqual([1, 'No password was given, so nothing changed.\n']);

@@ -1,27 +1,23 @@
 import path from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
-import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parse } from 'date-fns/parse';
 import { subMonths } from 'date-fns/subMonths';
 import { readSettings } from '../config/settings.js';
 import { createClient, findZone } from '../services/oparl/fetching/client.js';
 import { importOparl } from '../services/oparl/importOparl.js';
 import { describeImport } from '../services/oparl/report.js';
+import { date } from '../services/publishing/fields.js';
 import { withPublishingContext } from './connect.js';
 import { createProgress, printNotice, printResult, printWaiting } from './terminal.js';
 
 const DEFAULT_MONTHS = 24;
 const ISO_DATE = 'yyyy-MM-dd';
-const GERMAN_DATE = 'd.M.yyyy';
 const EXIT_PARTLY_DONE = 2;
 
 function parseSince(typed) {
-  const date = [ISO_DATE, GERMAN_DATE].map((form) => parse(typed.trim(), form, 0)).find(isValid);
-  if (!date || !/[1-9]\d{3}/.test(typed)) {
-    throw new InvalidArgumentError('Write the date as 2027-01-31 or 31.1.2027.');
-  }
-  return lightFormat(date, ISO_DATE);
+  const { success, data } = date.safeParse(typed);
+  if (!success) throw new InvalidArgumentError('Write the date as 2027-01-31 or 31.1.2027.');
+  return data;
 }
 
 async function runImport(typedUrl, { since }) {
@@ -37,8 +33,8 @@ async function runImport(typedUrl, { since }) {
     });
   });
   printResult(describeImport(result));
-  if (result.failedFiles.length + result.unconfirmed.length > 0)
-    process.exitCode = EXIT_PARTLY_DONE;
+  const { missed, unconfirmed, failedFiles } = result;
+  if ([...missed, ...unconfirmed, ...failedFiles].length > 0) process.exitCode = EXIT_PARTLY_DONE;
 }
 
 export const importOparlCommand = new Command('import-oparl')

@@ -1,4 +1,4 @@
-import { failWith, startEndpoint } from '@margenda/dev/testing/oparl/startEndpoint.js';
+import { answerWith, failWith, startEndpoint } from '@margenda/dev/testing/oparl/startEndpoint.js';
 import { openOffice } from '@margenda/dev/testing/openOffice.js';
 import { subMonths } from 'date-fns/subMonths';
 
@@ -44,6 +44,18 @@ test('a file that is left out is named, and the exit status says so', async () =
   const { status, stdout } = await importSince('2026-01-01');
   expect(status).toBe(2);
   expect(stdout).toMatch(/Lageplan: http\S+plan.pdf answered with status 404. It is left out./);
+});
+
+test.each([
+  ['is not found', failWith(404)],
+  ['is shorter than it says', answerWith({ data: [], pagination: { totalElements: 2 } })],
+  ['holds something without an id', answerWith({ data: [{ name: 'Rat' }] })],
+])('a first import whose list of meetings %s is no success', async (_how, answer) => {
+  endpoint.answers.meetings = answer;
+  expect(await importSince('2026-01-01')).toMatchObject({
+    status: 2,
+    stdout: expect.stringContaining('/meetings did not give its whole list'),
+  });
 });
 
 test('a killed import is finished by the next', async () => {

@@ -5,6 +5,9 @@ import { makeFirstPasswords, setPassword } from '../services/password.service.js
 import { withStore } from './connect.js';
 import { formatTable, printNotice, printResult } from './terminal.js';
 
+// Windows puts this before what it saves or pipes, and no member could type it.
+const BYTE_ORDER_MARK = /^\uFEFF/;
+
 async function readPassword() {
   const isTyped = Boolean(process.stdin.isTTY);
   // Without an output, what is typed does not show.
@@ -15,7 +18,7 @@ async function readPassword() {
     if (isTyped) printNotice(prompt);
     const { value, done } = await lines.next();
     if (done) throw new SetupError('No password was given, so nothing changed.');
-    return value;
+    return value.replace(BYTE_ORDER_MARK, '');
   }
 
   try {

@@ -77,8 +77,9 @@ export function readSettings(names, environment = loadEnvironment()) {
     const value = environment[variable]?.trim() || undefined;
     const { success, data } = schema.safeParse(value);
     // The value is not repeated, because it may hold the database's password.
-    if (!success)
+    if (!success) {
       problems.push(`${variable} is not ${value ? 'usable' : 'set'}. Give ${expected}.`);
+    }
     settings[name] = data;
   }
   if (problems.length > 0) throw new SetupError(problems.join('\n'));

@@ -142,7 +142,10 @@ export const failedLogins = mysqlTable(
   ],
 );
 
-/** What an import remembers between runs. Addresses can be too long for a key, hence the hashes. */
+/**
+ * What publishing remembers between runs: each import's files, the files stored, and what the clerk
+ * has withdrawn. Addresses can be too long for a key, hence the hashes.
+ */
 export const importMemory = mysqlTable(
   'import_memory',
   {

@@ -1,9 +1,9 @@
 import { drizzle } from 'drizzle-orm/mysql2';
 import { createPool } from 'mysql2/promise';
 import pLimit from 'p-limit';
+import { counterActions } from '../rules/counter.js';
 import { answerQueries } from './answer.queries.js';
 import { councilQueries } from './council.queries.js';
-import { counterActions } from '../rules/counter.js';
 import { feedQueries } from './feed.queries.js';
 import { importQueries } from './import.queries.js';
 import { memberQueries, prepareFindSession } from './member.queries.js';

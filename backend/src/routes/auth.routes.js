@@ -1,5 +1,4 @@
 import { Router } from 'express';
-import { ipKeyGenerator } from 'express-rate-limit';
 import { memberIdOf } from '../rules/members.js';
 import { readJson } from './middleware.js';
 import { loginBody, parseRequest } from './requests.js';
@@ -7,8 +6,7 @@ import { loginBody, parseRequest } from './requests.js';
 export function loginRoutes({ auth, serverVersion }) {
   return Router().post('/auth/login', readJson, async (request, response) => {
     const credentials = parseRequest(loginBody, request.body);
-    // One household has a whole network of IPv6 addresses, so the network counts as the address.
-    const address = ipKeyGenerator(request.ip ?? '');
+    const address = request.ip ?? '';
     const { token, expiresAt, member } = await auth.logIn({ ...credentials, address });
     response.json({
       sessionToken: token,

@@ -15,7 +15,15 @@ const text = (maximum) =>
   z.string().refine((value) => [...value].length <= maximum, `At most ${maximum} characters`);
 
 const checksum = z.string().regex(/^[0-9a-f]{64}$/, 'Expected a SHA-256 in lower-case hex');
-const instant = z.iso.datetime({ offset: true }).transform((time) => new Date(time).toISOString());
+const instant = z
+  .union(
+    [
+      z.iso.datetime({ offset: true }),
+      z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+    ],
+    'Expected an ISO 8601 time with its offset',
+  )
+  .transform((time) => new Date(time).toISOString());
 const fraction = z.number().min(0).max(1);
 const orNull = (schema) => schema.nullable().default(null);
 const cursor = z.string().default('').transform(parseCursor);
@@ -34,7 +42,7 @@ export const pushQuery = z.object({ cursor });
 
 export const pushTokenBody = z.object({ token: text(MAX_PUSH_TOKEN_LENGTH).min(1) });
 
-export const notePath = z.object({ id: z.guid('Expected a UUID').toLowerCase() });
+export const notePath = z.object({ id: z.guid('Expected a UUID') });
 
 export const noteBody = z.object({
   documentId: text(MAX_ID_LENGTH),

@@ -21,8 +21,9 @@ function visibleParts(parts, audiences) {
 
   return allowed.filter(isReached).map(({ list, record }) => {
     const seen = { ...record };
-    if (record.documentIds)
+    if (record.documentIds) {
       seen.documentIds = record.documentIds.filter((id) => documentIds.has(id));
+    }
     if (list === 'items') seen.order = itemOrder.get(record.id);
     return { list, record: seen };
   });

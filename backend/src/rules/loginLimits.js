@@ -1,5 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import ipaddr from 'ipaddr.js';
 
 export const FAILURE_WINDOW_MS = minutesToMilliseconds(15);
 
@@ -9,6 +10,15 @@ const LIMITS = [
   { sameIn: ['usernameHash'], failures: 20 },
   { sameIn: ['addressHash'], failures: 200 },
 ];
+
+// One household has a whole /56 of IPv6 addresses. An IPv4 address is shorter, and counts whole.
+const HOUSEHOLD_BYTES = 7;
+
+/** The part of an IP address by which failures are counted. */
+export function householdOf(address) {
+  if (!ipaddr.isValid(address)) return address;
+  return ipaddr.process(address).toByteArray().slice(0, HOUSEHOLD_BYTES).join('.');
+}
 
 /** How long this attempt has to wait, or 0. `failures` are those in the window, oldest first. */
 export function secondsToWait(attempt, failures, now) {

@@ -3,7 +3,7 @@ import { ERROR_CODES } from '@margenda/shared/errors.js';
 import { normalizeUsername } from '@margenda/shared/usernames.js';
 import pLimit from 'p-limit';
 import { ApiError, sessionExpired } from '../errors.js';
-import { FAILURE_WINDOW_MS, secondsToWait } from '../rules/loginLimits.js';
+import { FAILURE_WINDOW_MS, householdOf, secondsToWait } from '../rules/loginLimits.js';
 import { sha256 } from '../sha256.js';
 import { isRightPassword } from './password.service.js';
 
@@ -28,7 +28,7 @@ export function createAuthService({ store, now, passwordCost, sessionLifetimeMs 
   }
 
   async function checkCredentials(username, password, address) {
-    const attempt = { usernameHash: sha256(username), addressHash: sha256(address) };
+    const attempt = { usernameHash: sha256(username), addressHash: sha256(householdOf(address)) };
     await refuseIfThrottled(attempt);
     const member = await store.findMember(username);
     if (await isRightPassword(password, member?.passwordHash, passwordCost)) {

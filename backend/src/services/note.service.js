@@ -7,11 +7,18 @@ async function storeNote(writer, member, id, sent) {
   const stored = await writer.findNote(id);
   if (stored && !isOwnNote(member, stored)) throw notFound();
   // A note that is here already stays the member's to change, whatever became of its document.
-  if (stored?.documentId !== sent.documentId)
+  if (stored?.documentId !== sent.documentId) {
     await requireDocument(writer, member, sent.documentId);
+  }
 
   const { content, isConflict } = mergeNote(stored?.content, sent);
-  const note = { id, author: member.username, documentId: content.documentId, content };
+  // A UUID can be written in either case, and keeps the one in which it first came.
+  const note = {
+    id: stored?.id ?? id,
+    author: member.username,
+    documentId: content.documentId,
+    content,
+  };
   if (JSON.stringify(content) !== JSON.stringify(stored?.content)) {
     const changeNumber = writer.nextChangeNumber();
     const concernsGroup = isWithGroup(content) || (stored && isWithGroup(stored.content));

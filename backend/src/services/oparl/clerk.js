@@ -9,20 +9,14 @@ import { CLERK } from '../publishing/plan.js';
  */
 export async function withoutClerksRecords(store, records, published) {
   const withdrawn = await store.recallImport(CLERK);
-  const isWithdrawn = (type, id) => withdrawn.has(nameOf(type, id));
   const stored = byId([...published.meetings, ...published.drafts]);
-  const isOurs = (type, { id }) => stored.get(id)?.source !== CLERK && !isWithdrawn(type, id);
-  const unlinkWithdrawn = (item) =>
-    isWithdrawn('draft', item.draftId) && !stored.has(item.draftId)
-      ? { ...item, draftId: null }
-      : item;
+  const isOurs = (type, { id }) =>
+    stored.get(id)?.source !== CLERK && !withdrawn.has(nameOf(type, id));
 
   return {
     bodies: records.bodies,
     drafts: records.drafts.filter((draft) => isOurs('draft', draft)),
-    meetings: records.meetings
-      .filter((meeting) => isOurs('meeting', meeting))
-      .map((meeting) => ({ ...meeting, items: meeting.items.map(unlinkWithdrawn) })),
+    meetings: records.meetings.filter((meeting) => isOurs('meeting', meeting)),
   };
 }
 

@@ -20,11 +20,12 @@ async function planImport(context, council, { since, onPage }) {
 
   const councilName = council.name ?? 'OParl';
   const options = { source, councilName, since, published, now: context.now() };
-  const { records, remarks } = mapCouncil(lists, options);
+  const { records, remarks, missed } = mapCouncil(lists, options);
   return {
     source,
     published,
     remarks,
+    missed,
     records: await withoutClerksRecords(store, records, published),
     ...findWithdrawals(lists, records, options),
   };
@@ -56,8 +57,8 @@ function joinSummaries(summaries) {
 /**
  * Publishes what an OParl endpoint offers from the date `since` on. `context` is that of publishing,
  * plus `client` and `downloadsDir`. Gives the `summary`, the `bodies`, the `remarks` on references
- * that lead nowhere, the `unconfirmed` records that an incomplete list lacks, and the `failedFiles`
- * as `{ document, reason, isKept }`.
+ * that lead nowhere, the `missed` lists and meetings, the `unconfirmed` records that an incomplete
+ * list lacks, and the `failedFiles` as `{ document, reason, isKept }`.
  */
 export async function importOparl(context, url, options) {
   const plans = [];
@@ -75,6 +76,7 @@ export async function importOparl(context, url, options) {
     summary: joinSummaries(summaries),
     bodies: plans.flatMap(({ records }) => records.bodies),
     remarks: plans.flatMap(({ remarks }) => remarks),
+    missed: plans.flatMap(({ missed }) => missed),
     unconfirmed: plans.flatMap(({ unconfirmed }) => unconfirmed),
     failedFiles,
   };

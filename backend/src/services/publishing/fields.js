@@ -37,6 +37,11 @@ const text = (maxLength) =>
   );
 
 const id = text(MAX_ID_LENGTH);
+// These ids stand in the path of a call, where one or two dots would mean a folder.
+const idInPath = id.refine(
+  (value) => value !== '.' && value !== '..',
+  'cannot be "." or "..", which no web address can hold',
+);
 const title = text(MAX_TITLE_LENGTH);
 const longText = text(MAX_TEXT_LENGTH);
 const username = id.transform(normalizeUsername);
@@ -65,7 +70,7 @@ function toIsoDay(value) {
 }
 
 const plausibleYear = z.string().regex(/^(19|2\d)/, mustBe('in the years 1900 to 2999'));
-const date = ifText(
+export const date = ifText(
   toIsoDay,
   z.iso.date(mustBe('a date such as "2027-02-03"')).pipe(plausibleYear),
 );
@@ -106,7 +111,7 @@ const deliberation = z.strictObject(
 export const WITHDRAWN = optional(yesOrNo, false);
 
 const documentFields = {
-  id,
+  id: idInPath,
   title,
   kind: optional(oneOf(['agenda', 'draft', 'attachment', 'minutes', 'decision', 'other']), 'other'),
   isPublic: optional(yesOrNo),
@@ -152,7 +157,7 @@ export const FOLDER_FIELDS = {
     isPublic: yesOrNo,
   },
   task: {
-    id,
+    id: idInPath,
     type: oneOf(Object.keys(TASK_RESPONSES)),
     title,
     documentId: id,

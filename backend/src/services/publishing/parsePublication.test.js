@@ -78,6 +78,7 @@ test.each([
   ['item "i1": number must be text in quotes', itemWith({ number: 4.1 })],
   ['item "i1": title is empty', itemWith({ title: ' ' })],
   ['document "f1": "ispublic" is an unknown', itemWith({ documents: [{ ...PAPER, ispublic: 0 }] })],
+  ['id cannot be "." or ".."', itemWith({ documents: [{ ...PAPER, id: '..' }] })],
   ['document "f1": isPublic must be', itemWith({ documents: [{ ...PAPER, isPublic: 0 }] })],
   [
     'decision "x1": isPublic is missing',

@@ -63,7 +63,8 @@ export function planPublication(published, wanted, { source, now, withdrawnByCle
   const council = isImport ? keepUndecidedSecret(merged) : merged;
 
   const after = indexEntries(council);
-  const plan = { council, before, after, listed: listEntries(publication), isImport, now };
+  const listed = listEntries(publication);
+  const plan = { council, before, after, listed, withdrawnByClerk, isImport, now };
   const checks = isImport ? CHECKS : [...CHECKS, ...SLIP_CHECKS];
   return { ...plan, problems: checks.flatMap((check) => check(plan)) };
 }

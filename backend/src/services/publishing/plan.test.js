@@ -18,7 +18,11 @@ function planLast(...publications) {
   for (const council of [{ bodies: [{ id: 'b', name: 'Council' }] }, ...publications]) {
     expect(plan.problems).toEqual([]);
     const { publication } = parsePublication(council, FOLDER_FIELDS);
-    plan = planPublication(plan.council, publication, { source: CLERK, now: 0 });
+    plan = planPublication(plan.council, publication, {
+      source: CLERK,
+      now: 0,
+      withdrawnByClerk: new Map(),
+    });
   }
   return plan;
 }
@@ -61,6 +65,7 @@ describe('an agenda', () => {
   test('does not lose an item because another meeting reuses its id', () => {
     const plan = planLast(published, { meetings: [meeting('m2', [item('i2')])] });
     expectProblem(plan, 'item "i2": id is used twice, in meeting "m1" and in meeting "m2"');
+    expectProblem(plan, 'to move it, also list its old place');
   });
 
   test('cannot list one id twice', () => {
@@ -103,6 +108,16 @@ describe('a non-public paper', () => {
   ])('is released when the clerk declares %s public, and the summary says so', (_name, steps) => {
     const plan = planLast(...steps);
     expect(plan.problems).toEqual([]);
+    expect(summarize(plan).madePublic).toMatchObject([{ id: 'f1' }]);
+  });
+
+  test('is named in the summary when a public item takes up its draft after a pause', () => {
+    const plan = planLast(
+      draftWith(paper('f1')),
+      agenda(sale),
+      agenda(withdrawn('i1')),
+      openDebate,
+    );
     expect(summarize(plan).madePublic).toMatchObject([{ id: 'f1' }]);
   });
 

@@ -90,6 +90,13 @@ test('problems of fields, files and references come at once, and nothing is kept
   expect(await everythingStored()).toEqual(before);
 });
 
+test('a new task can name a member who has left, and the clerk is told of it', async () => {
+  await office.publish({ members: [{ username: 'clara', withdrawn: true }] });
+  expect(describeSummary(await office.publish({ tasks: [{ ...VOTE, id: 'next' }] }))).toContain(
+    'References to what has been withdrawn: 1\n  task "next": usernames names member "clara"',
+  );
+});
+
 test('a failure at the last write leaves nothing of the publication', async () => {
   const before = await everythingStored();
   const { write } = office.store;

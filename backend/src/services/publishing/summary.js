@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { listLooseReferences } from './checks/references.js';
 import { listNewlyPublic } from './checks/secrecy.js';
-import { listsIn, nameOf } from './entries.js';
+import { listsIn, nameOf, problemWith } from './entries.js';
 
 const PLURALS = { body: 'bodies', news: 'news' };
 const MOST_NAMED = 50;
@@ -17,7 +18,7 @@ function ownPart({ type, record }) {
   return { ...record, ...Object.fromEntries(lists) };
 }
 
-/** What a planned publication does, as lists of `{ type, id, title }`. */
+/** What a planned publication does, as lists of `{ type, id, title }` and lines on `looseEnds`. */
 export function summarize({ before, after, listed, isImport }) {
   const isNew = ({ name }) => !before.has(name);
   const isChanged = (entry) =>
@@ -36,6 +37,9 @@ export function summarize({ before, after, listed, isImport }) {
     madePublic: listNewlyPublic({ before, after }).map(describe),
     unsearchable: listed.filter(isNewScan).map(describe),
     notFound: listed.filter(isWithdrawnInVain).map(describe),
+    looseEnds: listLooseReferences({ listed, after }).map(({ entry, field, target }) =>
+      problemWith(entry.name, field, `names ${target}`),
+    ),
   };
 }
 
@@ -51,7 +55,10 @@ function countByType(records) {
     .join(', ');
 }
 
-function section(heading, records = [], mostNamed = Infinity) {
+export const sectionOfLines = (heading, lines) =>
+  lines.length > 0 ? [`${heading}: ${lines.length}`, ...lines.map((line) => `  ${line}`)] : [];
+
+function section(heading, records, mostNamed = Infinity) {
   if (records.length === 0) return [];
   const lines = records
     .slice(0, mostNamed)
@@ -69,5 +76,6 @@ export function describeSummary(summary) {
     ...section('Public from now on', summary.madePublic),
     ...section('Unsearchable, as scans have no text', summary.unsearchable),
     ...section('Not on the server, so nothing to withdraw', summary.notFound),
+    ...sectionOfLines('References to what has been withdrawn', summary.looseEnds),
   ].join('\n');
 }

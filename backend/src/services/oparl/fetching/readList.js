@@ -10,7 +10,7 @@ async function readFirstPage(client, url) {
     const page = await client.getJson(url);
     return Array.isArray(page) ? { data: page, isBare: true } : page;
   } catch (error) {
-    if (error.isGone) return { data: [], isBare: true };
+    if (error.isGone) return { data: [], isNotFound: true };
     throw error;
   }
 }
@@ -36,23 +36,26 @@ async function* pagesOf(client, firstUrl) {
 }
 
 /**
- * Reads a whole list, or throws `FetchFailed`. Gives its `objects` as `schema` reads them, and
- * `isCertain`: whether an object that is not among them can be taken to be gone.
+ * Reads a whole list, or throws `FetchFailed`. Gives its `objects` as `schema` reads them,
+ * `hasGaps`: whether there are signs that it holds more, and `isCertain`: whether an object that
+ * is not among them can be taken to be gone.
  */
 export async function readList(client, url, schema, onPage) {
   const objects = new Map();
   const totals = [];
-  let isCertain = true;
+  let hasGaps = false;
+  let isBareAndEmpty = false;
   let pagesWithNothingNew = 0;
 
-  for await (const { data, pagination, isBare } of pagesOf(client, url)) {
+  for await (const { data, pagination, isBare, isNotFound } of pagesOf(client, url)) {
     const countBefore = objects.size;
     for (const entry of data) {
       const { success, data: object } = schema.safeParse(entry);
       if (success) objects.set(object.key, object);
-      else isCertain = false;
+      else hasGaps = true;
     }
-    if (isBare && data.length === 0) isCertain = false;
+    if (isNotFound) hasGaps = true;
+    if (isBare && data.length === 0) isBareAndEmpty = true;
     totals.push(Number(pagination?.totalElements));
 
     pagesWithNothingNew = objects.size > countBefore ? 0 : pagesWithNothingNew + 1;
@@ -66,6 +69,6 @@ export async function readList(client, url, schema, onPage) {
   }
 
   // A deletion while the pages are read moves a later object onto a page that has been read.
-  const hasGaps = totals.some((total) => total > objects.size) || totals.at(-1) < totals[0];
-  return { url, objects: [...objects.values()], isCertain: isCertain && !hasGaps };
+  hasGaps ||= totals.some((total) => total > objects.size) || totals.at(-1) < totals[0];
+  return { url, objects: [...objects.values()], hasGaps, isCertain: !hasGaps && !isBareAndEmpty };
 }

@@ -7,12 +7,7 @@ import { mapMeeting } from './meetings.js';
 import { findDanglingReferences } from './references.js';
 
 // A date on which papers are parked until they have a real meeting.
-const PLACEHOLDER = /sammeldatum/i;
-
-function reasonToLeaveOut({ start, name }) {
-  if (!start) return 'has no start with a date, a time and an offset';
-  return PLACEHOLDER.test(name) ? 'is only a placeholder' : null;
-}
+const isPlaceholder = ({ name }) => /sammeldatum/i.test(name);
 
 /** By item id, the drafts that stay on their items because an incomplete list may have lost them. */
 function findUnlistedDrafts(papers, { source, published }) {
@@ -31,7 +26,8 @@ function chooseWanted({ meetings, papers }, { source, since, published }) {
     !date || date >= since || publishedIds.has(recordId(source, type, key));
 
   const inPeriod = [...meetings.values()].filter((each) => isWanted('meeting', each, each.start));
-  const wantedMeetings = inPeriod.filter((meeting) => !reasonToLeaveOut(meeting));
+  const realMeetings = inPeriod.filter((meeting) => !isPlaceholder(meeting));
+  const wantedMeetings = realMeetings.filter(({ start }) => start);
   const items = wantedMeetings.flatMap((meeting) => meeting.items);
   const onAgendas = new Set(items.flatMap((item) => item.papers));
   return {
@@ -39,14 +35,16 @@ function chooseWanted({ meetings, papers }, { source, since, published }) {
     papers: [...papers.values()].filter(
       (paper) => onAgendas.has(paper) || isWanted('draft', paper, paper.date ?? paper.created),
     ),
-    leftOut: inPeriod.filter(reasonToLeaveOut),
+    placeholders: inPeriod.filter(isPlaceholder),
+    undated: realMeetings.filter(({ start }) => !start),
   };
 }
 
 /**
  * Turns a council's OParl lists into `records` in the shape of council.json, whose documents have
- * an `origin` in place of a `file`, and `remarks` on what could not be followed. `options` are
- * `{ source, councilName, since, now, published }`, the last being what the server holds.
+ * an `origin` in place of a `file`. `remarks` say what could not be followed, and `missed` what
+ * members will lack. `options` are `{ source, councilName, since, now, published }`, the last being
+ * what the server holds.
  */
 export function mapCouncil(lists, options) {
   const linked = linkObjects(lists);
@@ -65,8 +63,14 @@ export function mapCouncil(lists, options) {
       meetings: wanted.meetings.map((meeting) => mapMeeting(meeting, context)),
     },
     remarks: [
-      ...wanted.leftOut.map((meeting) => `${meeting.id} ${reasonToLeaveOut(meeting)}`),
+      ...wanted.placeholders.map(({ id }) => `${id} is only a placeholder`),
       ...findDanglingReferences(wanted, linked),
+    ],
+    missed: [
+      ...[lists.meetings, lists.papers]
+        .filter(({ hasGaps }) => hasGaps)
+        .map(({ url }) => `${url} did not give its whole list`),
+      ...wanted.undated.map(({ id }) => `${id} has no start with a date, a time and an offset`),
     ],
   };
 }

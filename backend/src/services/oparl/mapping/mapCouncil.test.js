@@ -32,8 +32,8 @@ function map(since = '2025-01-15') {
     now,
     published: councilOf([]),
   };
-  const { records, remarks } = mapCouncil(lists, options);
-  return { records, remarks, meeting: records.meetings.at(-1), draft: records.drafts[0] };
+  const { records, ...report } = mapCouncil(lists, options);
+  return { records, ...report, meeting: records.meetings.at(-1), draft: records.drafts[0] };
 }
 
 describe('a meeting', () => {
@@ -54,12 +54,12 @@ describe('a meeting', () => {
   });
 
   test.each([
-    [{ start: '-0001-11-30T00:00:00+00:53' }, 'has no start'],
-    [{ name: 'Rat (Sammeldatum)' }, 'placeholder'],
-  ])('with %j is left out and reported', (fields, remark) => {
+    [{ start: '-0001-11-30T00:00:00+00:53' }, { missed: [expect.stringContaining('no start')] }],
+    [{ name: 'Rat (Sammeldatum)' }, { remarks: [expect.stringContaining('placeholder')] }],
+  ])('with %j is left out and reported', (fields, report) => {
     Object.assign(town.councilMeeting, fields);
     expect(map().records.meetings).toHaveLength(1);
-    expect(map().remarks).toEqual([expect.stringContaining(remark)]);
+    expect(map()).toMatchObject({ missed: [], remarks: [], ...report });
   });
 
   test('without an organization belongs to the council itself', () => {
@@ -75,8 +75,9 @@ describe('a meeting', () => {
   });
 
   test('gives a file that two items share an id for each', () => {
-    for (const item of town.councilMeeting.agendaItem)
+    for (const item of town.councilMeeting.agendaItem) {
       item.auxiliaryFile = town.file('a', 'Folien');
+    }
     const ids = map().meeting.items.map(({ documents }) => documents[0].id);
     expect(new Set(ids).size).toBe(2);
   });
@@ -103,8 +104,9 @@ describe('a paper', () => {
   });
 
   test('is found from its consultations alone, even if they share one id', () => {
-    for (const item of town.meetings.flatMap(({ agendaItem }) => agendaItem))
+    for (const item of town.meetings.flatMap(({ agendaItem }) => agendaItem)) {
       delete item.consultation;
+    }
     const id = town.at('consultations/9');
     town.paper.consultation = [10, 21].map((key) => ({ id, agendaItem: town.at(`items/${key}`) }));
     const { meeting, draft } = map();

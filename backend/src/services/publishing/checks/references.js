@@ -12,17 +12,27 @@ const REFERENCES = {
 
 const idsIn = (record, field) => [record?.[field] ?? []].flat();
 
-/** A record may go on naming what has been withdrawn, so that its folder can be published again. */
-export function findUnknownReferences({ listed, before }) {
-  const mentioned = new Set(listed.map((entry) => entry.name));
-  const isKnown = (name) => mentioned.has(name) || before.has(name);
-
-  return listed.flatMap(({ type, name, record }) =>
-    Object.entries(REFERENCES[type] ?? {}).flatMap(([field, targetType]) => {
-      const namedBefore = new Set(idsIn(before.get(name)?.record, field));
-      return idsIn(record, field)
-        .filter((id) => !namedBefore.has(id) && !isKnown(nameOf(targetType, id)))
-        .map((id) => problemWith(name, field, `names the unknown ${nameOf(targetType, id)}`));
-    }),
+/** The listed records' references to what is not published: `{ entry, field, id, target }`. */
+export function listLooseReferences({ listed, after }) {
+  return listed.flatMap((entry) =>
+    Object.entries(REFERENCES[entry.type] ?? {}).flatMap(([field, targetType]) =>
+      idsIn(entry.record, field)
+        .map((id) => ({ entry, field, id, target: nameOf(targetType, id) }))
+        .filter(({ target }) => !after.has(target)),
+    ),
   );
+}
+
+/** A record may name what has been withdrawn. Naming what never existed is a typing error. */
+export function findUnknownReferences({ listed, before, after, withdrawnByClerk }) {
+  const mentioned = new Set(listed.map((entry) => entry.name));
+  const hasExisted = ({ entry, field, id, target }) =>
+    [mentioned, before, withdrawnByClerk].some((names) => names.has(target)) ||
+    idsIn(before.get(entry.name)?.record, field).includes(id);
+
+  return listLooseReferences({ listed, after })
+    .filter((reference) => !hasExisted(reference))
+    .map(({ entry, field, target }) =>
+      problemWith(entry.name, field, `names the unknown ${target}`),
+    );
 }

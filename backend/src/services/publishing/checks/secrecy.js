@@ -10,24 +10,20 @@ function draftsNamedBy(entries, { isPublic }) {
   return new Map(items.map((item) => [nameOf('draft', item.record.draftId), item.name]));
 }
 
-/** Tells of a document in `entries` whether it is kept from members outside its bodies. */
-function secrecyIn(entries) {
+/** Tells of a document in `entries` whether every member sees it. */
+function publicityIn(entries) {
   const inPublic = draftsNamedBy(entries, { isPublic: true });
-  const inPrivate = draftsNamedBy(entries, { isPublic: false });
-  return ({ record, parent }) =>
-    record.isPublic === false ||
-    parent.record.isPublic === false ||
-    (inPrivate.has(parent.name) && !inPublic.has(parent.name));
+  const isPublicParent = ({ type, name, record }) =>
+    type === 'draft' ? inPublic.has(name) : record.isPublic !== false;
+  return ({ record, parent }) => record.isPublic !== false && isPublicParent(parent);
 }
 
 /** The documents that were non-public before the publication, and that everyone sees after it. */
 export function listNewlyPublic({ before, after }) {
-  const [wasSecret, isSecret] = [secrecyIn(before), secrecyIn(after)];
-  const inPublic = draftsNamedBy(after, { isPublic: true });
+  const [wasPublic, isPublic] = [publicityIn(before), publicityIn(after)];
   return documentsIn(after)
-    .filter((entry) => before.has(entry.name) && wasSecret(before.get(entry.name)))
-    .filter((entry) => !isSecret(entry))
-    .filter(({ parent }) => parent.type !== 'draft' || inPublic.has(parent.name));
+    .filter(({ name }) => before.has(name) && !wasPublic(before.get(name)))
+    .filter(isPublic);
 }
 
 export function findUnconfirmedReleases({ before, after }) {

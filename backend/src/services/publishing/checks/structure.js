@@ -22,7 +22,8 @@ export function findRepeatedIds({ listed, council }) {
     .filter(({ first, entry }) => first.parent.name !== entry.parent.name)
     .map(({ first, entry }) => {
       const places = `in ${first.parent.name} and in ${entry.parent.name}`;
-      return problemWith(entry.name, 'id', `is used twice, ${places}`);
+      const advice = 'give it another id, or to move it, also list its old place without it';
+      return problemWith(entry.name, 'id', `is used twice, ${places}; ${advice}`);
     });
   return [...inOneList, ...inTwoPlaces];
 }
