@@ -20,7 +20,9 @@ export async function insertRows(sql, rows, statementFor) {
   if (rows.length === 0) return;
   const placeholders = `(${rows[0].map(() => '?').join(',')})`;
   for (const batch of inBatches(rows, Math.floor(MAX_PARAMETERS / rows[0].length))) {
-    await sql.run(statementFor(Array(batch.length).fill(placeholders).join(',')), batch.flat());
+    // Several times quicker than flat().
+    const values = [].concat(...batch);
+    await sql.run(statementFor(Array(batch.length).fill(placeholders).join(',')), values);
   }
 }
 

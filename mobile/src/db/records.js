@@ -57,15 +57,21 @@ function storeDrafts(sql, drafts) {
   );
 }
 
-async function storeDocumentLists(sql, ownerType, owners) {
-  await runForListed(
-    sql,
-    `DELETE FROM documentLists WHERE ownerType = '${ownerType}' AND ownerId IN ${LISTED}`,
-    idsOf(owners),
-  );
-  const rows = owners.flatMap((owner) =>
-    owner.documentIds.map((id, position) => [ownerType, owner.id, position, id]),
-  );
+/** `ownersByType` has the meetings, items, drafts and news items whose lists are replaced. */
+async function storeDocumentLists(sql, ownersByType) {
+  const rows = [];
+  for (const [ownerType, owners] of Object.entries(ownersByType)) {
+    await runForListed(
+      sql,
+      `DELETE FROM documentLists WHERE ownerType = '${ownerType}' AND ownerId IN ${LISTED}`,
+      idsOf(owners),
+    );
+    for (const { id, documentIds } of owners) {
+      documentIds.forEach((documentId, position) =>
+        rows.push([ownerType, id, position, documentId]),
+      );
+    }
+  }
   await insertRows(sql, rows, (values) => `INSERT INTO documentLists VALUES ${values}`);
 }
 
@@ -113,10 +119,12 @@ export async function storeRecords(sql, page, novelty) {
   await storeItems(sql, page);
   await storeDrafts(sql, page.drafts);
   await storeDocuments(sql, page.documents, novelty);
-  await storeDocumentLists(sql, 'meeting', page.meetings);
-  await storeDocumentLists(sql, 'item', page.items);
-  await storeDocumentLists(sql, 'draft', page.drafts);
-  await storeDocumentLists(sql, 'news', page.news);
+  await storeDocumentLists(sql, {
+    meeting: page.meetings,
+    item: page.items,
+    draft: page.drafts,
+    news: page.news,
+  });
 }
 
 export async function deleteRecords(sql, table, ids) {
