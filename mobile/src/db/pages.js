@@ -107,7 +107,7 @@ export function listIndexedFiles(sql, afterChecksum, limit) {
   );
 }
 
-/** One short step of clearing removed pages out of the index. False when nothing was left to do. */
+/** One short step of merging the index, which clears removed pages out. False when nothing was left to do. */
 export async function compactIndex(sql) {
   const countChanges = async () => (await sql.get('SELECT total_changes() AS count')).count;
   const before = await countChanges();

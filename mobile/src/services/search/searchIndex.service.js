@@ -11,6 +11,7 @@ import { foldWhole } from './fold.js';
 
 // Each step is one transaction, short enough that a screen's read hardly waits behind it.
 const PAGES_PER_STEP = 40;
+const PAGES_PER_COMPACTION = 10;
 const FILES_PER_STEP = 300;
 const TEXTS_PER_STEP = 500;
 
@@ -37,6 +38,13 @@ export function createSearchIndex({ db }) {
     while (didWork) didWork = await db.write(step, ...args);
   }
 
+  /** Enough merging to keep up with the new pages, and not so much that the paper has to wait. */
+  async function compactAfter(pageCount) {
+    for (let done = 0; done < pageCount; done += PAGES_PER_COMPACTION) {
+      if (!(await db.write(compactIndex))) return;
+    }
+  }
+
   async function tidyFiles(files) {
     const gone = files.filter((file) => file.isGone).map((file) => file.checksum);
     if (gone.length > 0) await repeat(removePages, gone, PAGES_PER_STEP);
@@ -55,6 +63,7 @@ export function createSearchIndex({ db }) {
           checksum,
           batch.map((page) => ({ ...page, folded: foldWhole(page.text) })),
         );
+        await compactAfter(batch.length);
       }
     },
 

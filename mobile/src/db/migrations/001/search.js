@@ -25,6 +25,8 @@ CREATE TABLE pages (
 CREATE VIRTUAL TABLE pageTrigrams USING fts5 (
   folded, content = '', contentless_delete = 1, detail = none, tokenize = 'trigram case_sensitive 1'
 );
+-- Left to itself, the index merges in bursts that hold up the screens. The app merges in steps.
+INSERT INTO pageTrigrams (pageTrigrams, rank) VALUES ('automerge', 0);
 
 -- Titles, references and notes. SQLite cannot fold them, so each waits in unfolded for the app.
 CREATE TABLE shortTexts (
