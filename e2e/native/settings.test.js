@@ -73,6 +73,14 @@ describe('on Android', () => {
     ]);
   });
 
+  test('turning the tablet, split screen and a keyboard do not close the paper being read', () => {
+    const [changes] = allMatches(manifest(), /android:configChanges="([^"]+)"/g);
+
+    expect(changes.split('|')).toEqual(
+      expect.arrayContaining(['orientation', 'smallestScreenSize', 'keyboard', 'navigation']),
+    );
+  });
+
   test('the member can hold the tablet either way', () => {
     expect(manifest()).toContain('android:screenOrientation="unspecified"');
   });
@@ -102,6 +110,13 @@ describe('on iOS', () => {
       'FaceID',
     ]);
     expect(readPlist('Margenda.entitlements')).not.toContain('<key>');
+  });
+
+  test('the system may let the app sync in the background', () => {
+    expect(readPlist('Info.plist')).toMatch(
+      /UIBackgroundModes<\/key><array>(<string>\w+<\/string>)*<string>processing/,
+    );
+    expect(readPlist('Info.plist')).toContain('BGTaskSchedulerPermittedIdentifiers');
   });
 
   test('the Files app cannot show the papers', () => {
