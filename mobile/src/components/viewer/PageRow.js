@@ -17,6 +17,8 @@ import { PageOverlay } from './PageOverlay.js';
 // A sheet is laid out once, at this size. Zoom, rotation and the window only transform it.
 const SHEET_SIDE = 1200;
 
+const readNothing = () => undefined;
+
 /** One page: a white sheet with its number, over that its live view, and over that its overlay. */
 export const PageRow = memo(function PageRow({
   camera,
@@ -29,7 +31,9 @@ export const PageRow = memo(function PageRow({
   query,
 }) {
   const { t } = useTranslation();
-  const content = useStored(readPage, paper.checksum, page).data;
+  const marks = marksOn(notesByDocument, paper, page);
+  const needsText = isCurrent || marks.length > 0 || Boolean(query);
+  const content = useStored(needsText ? readPage : readNothing, paper.checksum, page).data;
   const sheet = {
     paperKey: paper.key,
     page,
@@ -61,7 +65,7 @@ export const PageRow = memo(function PageRow({
         camera={camera}
         sheet={sheet}
         content={content}
-        marks={marksOn(notesByDocument, paper, page)}
+        marks={marks}
         selectedNoteId={selectedNoteId}
         query={query}
       />

@@ -38,7 +38,7 @@ export function ThumbnailStrip({ reader: { scene, liveViews, controls }, notesBy
         keyExtractor={keyOf}
         renderItem={renderCell}
         getItemLayout={measureCell}
-        windowSize={5}
+        windowSize={3}
         // A page view that is detached from the window loads its file again.
         removeClippedSubviews={false}
       />

@@ -169,6 +169,8 @@ describe('a sync while reading', () => {
 
   test('reading an outdated paper does not mark it as seen', async () => {
     const tablet = await syncedTablet(council);
+    await publishProposal({ ...PROPOSAL, pages: ['A version that the member has not opened.'] });
+    await syncFully(tablet);
     await publishProposal({ ...PROPOSAL, pages: ['Shorter.'] });
     await council.setFaults(NO_FILES);
     await syncFully(tablet);

@@ -203,7 +203,8 @@ describe('gestures', () => {
 
   test('a tap on the page’s edge turns it, also when taps follow quickly', async () => {
     await read();
-    await tapAt({ x: 1150, y: 400 });
+    const onDivider = { x: 1150, y: PAGE_TOP + 20 };
+    await tapAt(onDivider);
     await tapAt({ x: 1150, y: 400 });
     await doubleTapAt({ x: 1150, y: 400 });
     await becomes(() => cornerOf(3), { x: 160, y: PAGE_TOP });

@@ -26,7 +26,7 @@ export function useNoteTaking({ scope, firstNoteId, frame, showError }) {
     const isUnlisted = draft && !notes.some(({ id }) => id === draftId);
     return groupByDocument(
       isUnlisted
-        ? [...notes, { ...draft.note, id: draftId ?? UNSTORED, color, isOwn: true }]
+        ? [...notes, { ...draft.note, id: draftId ?? UNSTORED, color, quote: null, isOwn: true }]
         : notes,
     );
   }, [stored, draft, draftId, color]);

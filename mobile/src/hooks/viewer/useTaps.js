@@ -2,7 +2,7 @@ import { marksOn, noteUnder } from '../../services/notes/marks.js';
 
 /** What a tap on a page means: placing an annotation, opening a note, or turning the page. */
 export function useTaps({ scene, controls }, noteTaking) {
-  function actionAt(spot) {
+  function noteActionAt(spot) {
     const paper = scene.papers.find(({ key }) => key === spot.paperKey);
     if (!paper?.pageSizes?.[spot.page - 1]) return null;
 
@@ -11,9 +11,11 @@ export function useTaps({ scene, controls }, noteTaking) {
       return () => noteTaking.start(paper, spot.page, { type: 'annotation', rect });
     }
     const note = noteUnder(marksOn(noteTaking.byDocument, paper, spot.page), spot);
-    if (note) return () => noteTaking.open(note);
-    return spot.edge === 0 ? null : () => controls.stepPage(spot.edge);
+    return note ? () => noteTaking.open(note) : null;
   }
+
+  const edgeActionAt = ({ edge }) => (edge === 0 ? null : () => controls.stepPage(edge));
+  const actionAt = (spot) => noteActionAt(spot) ?? edgeActionAt(spot);
 
   return {
     onTap: (spot) => actionAt(spot)?.(),

@@ -37,7 +37,7 @@ function rowsOf(paper, frame) {
     fixedHeight: height + GAP,
     maxZoom: MAX_ZOOM,
   });
-  const content = paper.pageSizes ? pageRows(paper, frame) : textRow(noticeHeight(frame.textScale));
+  const content = paper.pageSizes ? pageRows(paper, frame) : textRow(noticeHeight(paper, frame));
   return [textRow(dividerShape(paper, frame).height)].concat(content);
 }
 

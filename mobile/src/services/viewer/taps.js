@@ -17,21 +17,21 @@ function edgeUnder(layout, frame, point) {
 }
 
 /**
- * What lies under a finger, or null over a divider or a notice. `point` and the size of a
+ * What lies under a finger, or null over a notice. `point` and the size of a
  * `fingertip` are on the page; `edge` is -1 or 1 on its left or right edge, and otherwise 0.
  */
 export function spotUnder(layout, position, screenPoint) {
   'worklet';
   const row = rowUnder(layout, position, screenPoint);
-  if (!isPage(layout, row)) return null;
   const { paperKey, page } = addressOf(layout, row);
+  if (page > 0 && !isPage(layout, row)) return null;
   const point = pointOnPage(layout, position, row, screenPoint);
   return {
     paperKey,
     page,
     screenPoint: { x: screenPoint.x, y: screenPoint.y },
     point,
-    isOnPage: contains({ x: 0, y: 0, w: 1, h: 1 }, point),
+    isOnPage: page > 0 && contains({ x: 0, y: 0, w: 1, h: 1 }, point),
     fingertip: sizeOnPage(layout, position, row, FINGERTIP),
     edge: edgeUnder(layout, frameOf(layout, position, row), screenPoint),
   };
