@@ -2,13 +2,18 @@ import { ERROR_CODES } from '@margenda/shared/errors.js';
 import { DrizzleQueryError } from 'drizzle-orm';
 
 const LOGGED_QUERY_LENGTH = 200;
-const REFUSALS = [
-  'ER_ACCESS_DENIED_ERROR',
-  'ER_DBACCESS_DENIED_ERROR',
-  'ER_BAD_DB_ERROR',
-  'ER_CON_COUNT_ERROR',
-  'ER_SERVER_SHUTDOWN',
-];
+
+/** The ways in which a database turns a connection away, and what to do about each. */
+const REFUSALS = {
+  ER_ACCESS_DENIED_ERROR: 'The database does not accept the user and password in DATABASE_URL.',
+  ER_DBACCESS_DENIED_ERROR:
+    "The user in DATABASE_URL may not use that database. Check its name and the user's grants.",
+  ER_BAD_DB_ERROR: 'The database in DATABASE_URL does not exist. Create it, or correct its name.',
+  ER_CON_COUNT_ERROR: 'The database has too many connections. Raise its max_connections.',
+  ER_SERVER_SHUTDOWN: 'The database is shutting down. Try again once it runs.',
+  PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED:
+    'MySQL takes a password only over its socket or TLS. Add ?socketPath=/run/mysqld/mysqld.sock or ?ssl={} to DATABASE_URL.',
+};
 
 /** A refusal that the app is meant to see. `details` are added to the answer. */
 export class ApiError extends Error {
@@ -35,16 +40,14 @@ const driverErrorOf = (error) => (error instanceof DrizzleQueryError ? error.cau
 
 export function isDatabaseUnreachable(error) {
   const { code, fatal } = driverErrorOf(error);
-  return Boolean(fatal) || REFUSALS.includes(code);
+  return Boolean(fatal) || code in REFUSALS;
 }
 
 /** A text that is safe to log. A failed query quotes its parameters, which may hold a note. */
 export function describeError(error) {
   if (error instanceof SetupError) return error.message;
   const { code = 'a closed connection' } = driverErrorOf(error);
-  if (code === 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED') {
-    return 'MySQL takes a password only over its socket or TLS. Add ?socketPath=/run/mysqld/mysqld.sock or ?ssl={} to DATABASE_URL.';
-  }
+  if (code in REFUSALS) return REFUSALS[code];
   if (isDatabaseUnreachable(error)) {
     return `The database cannot be reached (${code}). Check that it runs, and check DATABASE_URL.`;
   }

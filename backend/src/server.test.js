@@ -75,7 +75,7 @@ describe('the server refuses to start', () => {
 
   test('on a database that does not exist', async () => {
     expect(await refusalOf({ DATABASE_URL: temporaryDatabaseUrl() })).toContain(
-      'check DATABASE_URL',
+      'does not exist. Create it',
     );
   });
 

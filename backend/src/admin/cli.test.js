@@ -116,6 +116,16 @@ test('first-passwords prints working passwords, and only once', async () => {
   expect(await isAnnasPassword(password)).toBe(true);
 });
 
+test('first-passwords fails when the passwords reach nobody', async () => {
+  await office.publish(ONE_MEMBER);
+  const running = office.admin(['first-passwords']);
+  running.child.stdout.destroy();
+  expect(await running).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('its result could not be written'),
+  });
+});
+
 test('responses shows who answered what and when, who has not, and the totals', async () => {
   await office.publish(SMALL_TOWN);
   const answer = { taskId: VOTE.id, username: 'anna', response: 'no', comment: 'Too\nnarrow' };

@@ -58,6 +58,13 @@ test.each([
   });
 });
 
+test('after a list that fails halfway the clerk is told that nothing was imported', async () => {
+  endpoint.answers['meetings?page=2'] = failWith(403);
+  const { status, stderr } = await importSince('2026-01-01');
+  expect(status).toBe(1);
+  expect(stderr).toContain('page=2 answered with status 403\nNothing was imported.');
+});
+
 test('a killed import is finished by the next', async () => {
   const importing = importSince('2026-01-01');
   endpoint.answers['download/plan.pdf'] = (_request, response) =>
