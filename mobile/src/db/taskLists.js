@@ -1,7 +1,4 @@
-import { readFact, writeFact } from './facts.js';
 import { readPaper } from './paperLists.js';
-
-const typedCommentOf = (taskId) => `typedComment:${taskId}`;
 
 export function listTasks(sql) {
   return sql.all('SELECT * FROM memberTasks ORDER BY deadline');
@@ -9,15 +6,16 @@ export function listTasks(sql) {
 
 /** A task with its `paper` and `typedComment`. Null if it is gone. */
 export async function readTask(sql, taskId) {
-  const task = await sql.get('SELECT * FROM memberTasks WHERE id = ?', [taskId]);
-  if (!task) return null;
-  return {
-    ...task,
-    paper: await readPaper(sql, task.documentId),
-    typedComment: await readFact(sql, typedCommentOf(taskId)),
-  };
+  const task = await sql.get(
+    'SELECT memberTasks.*, typedComment FROM memberTasks LEFT JOIN typedComments ON taskId = id WHERE id = ?',
+    [taskId],
+  );
+  return task && { ...task, paper: await readPaper(sql, task.documentId) };
 }
 
 export function keepTypedComment(sql, taskId, text) {
-  return writeFact(sql, typedCommentOf(taskId), text);
+  return sql.run('INSERT OR REPLACE INTO typedComments SELECT id, ? FROM tasks WHERE id = ?', [
+    text,
+    taskId,
+  ]);
 }

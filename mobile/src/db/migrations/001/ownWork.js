@@ -52,6 +52,12 @@ CREATE TABLE answers (
   needsAttention INTEGER NOT NULL DEFAULT 0
 );
 
+-- What the member has typed for an answer that they have not given yet.
+CREATE TABLE typedComments (
+  taskId TEXT PRIMARY KEY REFERENCES tasks (id) ON DELETE CASCADE,
+  typedComment TEXT NOT NULL
+);
+
 CREATE VIEW memberTasks AS
 SELECT id, type, title, documentId, deadline,
   CASE
