@@ -94,7 +94,7 @@ describe('Settings', () => {
     tablet.adapters.appState.set('active');
     await screen.findByText(/First enrol a fingerprint/);
     // Each system's native switch names this differently, so React Native's own is asked.
-    const control = screen.UNSAFE_getByProps({ 'aria-label': 'Biometric sign-in' });
+    const control = screen.UNSAFE_getByProps({ accessibilityLabel: 'Biometric sign-in' });
     expect(control.props.disabled).toBe(true);
   });
 
