@@ -12,7 +12,7 @@ const PAGING_WIDTH = 290;
 function Paging({ reader, tools }) {
   const { textScale } = useLayout();
   return (
-    <BarRow style={[styles.paging, { flexBasis: PAGING_WIDTH * textScale }]}>
+    <BarRow style={[styles.paging, { width: PAGING_WIDTH * textScale }]}>
       <ToolButton {...tools.previous} />
       <PageNumber reader={reader} />
       <ToolButton {...tools.next} />

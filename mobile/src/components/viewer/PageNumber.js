@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { topOfPage } from '../../services/viewer/place.js';
 import { ACCENTS, COLORS, RADIUS, SIZES, SPACE } from '../../theme/index.js';
@@ -8,15 +9,6 @@ import { AppText } from '../common/AppText.js';
 import { GoToPageSheet } from './GoToPageSheet.js';
 
 const LINE_HEIGHT = 18;
-
-/** Has a screen reader say a text when it has changed, as soon as it `isDue`. */
-function useAnnouncement(text, isDue) {
-  const [announced, setAnnounced] = useState(null);
-  if (isDue && announced !== text) setAnnounced(text);
-  useEffect(() => {
-    if (announced) AccessibilityInfo.announceForAccessibility(announced);
-  }, [announced]);
-}
 
 /** "Page 3 of 12", counted within the document. A tap asks for a page to go to. */
 export function PageNumber({ reader: { paper, page, scene, controls, isReading } }) {

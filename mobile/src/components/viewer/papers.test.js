@@ -101,6 +101,7 @@ describe('a non-public paper', () => {
   test.each([
     ['the viewer closes', () => tap('Back')],
     ['the app locks', lock],
+    ['the member leaves the app', (tablet) => tablet.adapters.appState.set('background')],
   ])('when %s, no plain copy remains, and the stored file does', async (_event, leave) => {
     const tablet = await syncedTablet(council);
     const copy = fileURLToPath(await read(tablet, 'valuation'));
@@ -112,6 +113,16 @@ describe('a non-public paper', () => {
     expect(existsSync(copy)).toBe(false);
     expect(existsSync(await storedFileOf(tablet, 'valuation'))).toBe(true);
     await waitFor(() => expect(pageViews.live.size).toBe(0));
+  });
+
+  test('the paper is drawn again when the member returns to the app', async () => {
+    const tablet = await syncedTablet(council);
+    const copy = fileURLToPath(await read(tablet, 'valuation'));
+    tablet.adapters.appState.set('background');
+    await waitFor(() => expect(existsSync(copy)).toBe(false));
+    tablet.adapters.appState.set('active');
+    const [view] = await findOnPage('page-view', 'valuation', 1);
+    expect(existsSync(fileURLToPath(view.props.uri))).toBe(true);
   });
 
   test('a paper that becomes non-public while it is read stays readable, and is marked', async () => {

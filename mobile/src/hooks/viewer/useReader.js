@@ -15,8 +15,9 @@ import { useScene } from './useScene.js';
 export function useReader({ stored, frame, firstPlace }) {
   const { viewport, isMeasured } = frame;
   const { textScale } = useLayout();
-  const isLocked = useSelector((state) => state.lock.isLocked);
-  const isReading = useIsFocused() && !isLocked;
+  // The system can end an app that is away without warning, so it must leave no plain copy.
+  const isHidden = useSelector(({ lock }) => lock.isLocked || lock.isAway);
+  const isReading = useIsFocused() && !isHidden;
   const [error, showError] = useState(null);
 
   const { papers, setFailure } = usePapers(stored);
