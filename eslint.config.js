@@ -61,6 +61,19 @@ const MISSING_PROPERTIES = [
   { object: 'Promise', property: 'withResolvers' },
 ];
 
+// These work in the browser preview and under Jest, and fail only on a tablet.
+const TRAPS = [
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch|WebView)$/] > JSXAttribute[name.name="aria-label"]',
+    message: 'On a tablet this component ignores aria-label. Use accessibilityLabel.',
+  },
+  {
+    selector: 'Property[key.name="flexBasis"]:not([value.value>0])',
+    message: 'A mounted view keeps its first flexBasis when the tablet is turned. Use width.',
+  },
+];
+
 export default [
   {
     ignores: [
@@ -112,6 +125,7 @@ export default [
       'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
       // SQLite gives 0 for false, and a 0 outside <Text> crashes a tablet.
       'react/jsx-no-leaked-render': ['error', { validStrategies: ['ternary'] }],
+      'no-restricted-syntax': ['error', ...TRAPS],
       'no-restricted-globals': [
         'error',
         ...MISSING_GLOBALS.map((name) => ({ name, message: NOT_ON_TABLETS })),
