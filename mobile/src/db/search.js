@@ -2,7 +2,8 @@ import { newestPlaceOf } from './places.js';
 
 // Each search takes `{ terms, meetingId, limit }`: ?1 is meetingId, ?2 limit, then the spellings.
 const FIRST_SPELLING = 3;
-const valuesOf = ({ terms, meetingId = null, limit }) => [meetingId, limit, ...terms.flat()];
+const spellingsIn = (terms) => [...new Set(terms.flat())];
+const valuesOf = ({ terms, meetingId = null, limit }) => [meetingId, limit, ...spellingsIn(terms)];
 
 /** Joins a condition on each spelling so that every term must occur, in one spelling or another. */
 const allTerms = (terms, conditionOf) =>
@@ -11,7 +12,7 @@ const allTerms = (terms, conditionOf) =>
 const holdsAll = (column, terms) =>
   allTerms(
     terms,
-    (spelling) => `instr(${column}, ?${FIRST_SPELLING + terms.flat().indexOf(spelling)})`,
+    (spelling) => `instr(${column}, ?${FIRST_SPELLING + spellingsIn(terms).indexOf(spelling)})`,
   );
 
 const matching = (source, terms) =>
@@ -96,7 +97,7 @@ function findPagesAnywhere(sql, search) {
     `WITH found AS MATERIALIZED (
        SELECT pages.id, pages.checksum, pages.page, pages.text
        FROM pageTrigrams CROSS JOIN pages ON pages.id = pageTrigrams.rowid
-       WHERE pageTrigrams MATCH ?${FIRST_SPELLING + search.terms.flat().length} AND ${holdsAll('pages.folded', search.terms)}
+       WHERE pageTrigrams MATCH ?${FIRST_SPELLING + spellingsIn(search.terms).length} AND ${holdsAll('pages.folded', search.terms)}
          AND EXISTS (SELECT 1 FROM documents WHERE storedChecksum = pages.checksum)
        ORDER BY pageTrigrams.rowid LIMIT ?2)
      SELECT found.page, found.text, ${DOCUMENT}, ${MEETING}

@@ -3,6 +3,7 @@ import { readingsOf } from './terms.js';
 
 const SNIPPET_LEAD = 60;
 const SNIPPET_LENGTH = 200;
+const LONGEST_FILLER = 3;
 
 function occurrencesOf(spelling, folded) {
   const lead = spelling.length - spelling.trimStart().length;
@@ -23,10 +24,19 @@ function mergeOverlaps(ranges) {
   return merged;
 }
 
-/** The `{ start, end }` of each stretch of `text` that one of the terms matches, in order. */
-function findMatches(text, terms) {
-  const folded = foldWhole(text);
-  const ranges = mergeOverlaps(terms.flat().flatMap((spelling) => occurrencesOf(spelling, folded)));
+/** The stretches in which the terms follow each other as they were typed. */
+function phrasesOf(occurrencesByTerm) {
+  return occurrencesByTerm.reduce((phrases, occurrences) => {
+    const endByStart = new Map(occurrences.map(({ start, end }) => [start, end]));
+    return phrases
+      .filter(({ end }) => endByStart.has(end + 1))
+      .map(({ start, end }) => ({ start, end: endByStart.get(end + 1) }));
+  });
+}
+
+/** Where in `text` these stretches of its folded form are, in order. */
+function unfoldRanges(text, foldedRanges) {
+  const ranges = mergeOverlaps(foldedRanges);
   const offsets = unfoldOffsets(
     text,
     ranges.flatMap(({ start, end }) => [start, end]),
@@ -34,19 +44,35 @@ function findMatches(text, terms) {
   return ranges.map((_, index) => ({ start: offsets[2 * index], end: offsets[2 * index + 1] }));
 }
 
+/** Each `{ start, end }` where `text` holds the whole phrase or, failing that, one of its terms. */
+function findMatches(text, terms) {
+  const folded = foldWhole(text);
+  const occurrencesByTerm = terms.map((spellings) =>
+    spellings.flatMap((spelling) => occurrencesOf(spelling, folded)),
+  );
+  const phrases = phrasesOf(occurrencesByTerm);
+  return unfoldRanges(text, phrases.length > 0 ? phrases : occurrencesByTerm.flat());
+}
+
+/** "der" and "the" are on almost every line, so they point somewhere only if nothing else does. */
+function tellingOf(matches) {
+  const long = matches.filter(({ start, end }) => end - start > LONGEST_FILLER);
+  return long.length > 0 ? long : matches;
+}
+
 /** The lines of a page that hold the query. */
 export function findLines({ text, lines }, query) {
   const matchesByReading = readingsOf(query).map((terms) => findMatches(text, terms));
-  const matches = matchesByReading.find((found) => found.length > 0) ?? [];
+  const matches = tellingOf(matchesByReading.find((found) => found.length > 0) ?? []);
   return lines.filter((line) =>
     matches.some(({ start, end }) => start < line.end && end > line.start),
   );
 }
 
-/** The words around the first match, as parts `{ text, isMatch }`. */
+/** The words around the first telling match, as parts `{ text, isMatch }`. */
 export function snippetOf(text, terms) {
   const matches = findMatches(text, terms);
-  const first = matches[0] ?? { start: 0, end: 0 };
+  const first = tellingOf(matches)[0] ?? { start: 0, end: 0 };
   const from = first.start <= SNIPPET_LEAD ? 0 : wordStartBefore(text, first.start - SNIPPET_LEAD);
   const limit = Math.max(from + SNIPPET_LENGTH, first.end + SNIPPET_LEAD);
   const to = limit >= text.length ? text.length : wordStartBefore(text, limit);

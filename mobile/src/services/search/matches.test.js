@@ -33,6 +33,28 @@ test('a snippet of a long page is cut between words around the match', () => {
   expect(snippet).toMatch(/^… ((lorem|ipsum) ){5,15}footbridge ((lorem|ipsum) ){5,25}…$/);
 });
 
+test('a phrase is marked where it stands, and its words are not marked elsewhere', () => {
+  const text = 'Oder die Brücke? Die Kosten der Brücke steigen.';
+  expect(markedIn(text, 'kosten der bruecke')).toEqual(['Kosten der Brücke']);
+});
+
+describe('a little word of the query', () => {
+  const opening = 'The clerk opened the meeting. '.repeat(10);
+  const text = `${opening}A footbridge is planned.`;
+
+  test('does not draw the snippet away', () => {
+    expect(markedIn(text, 'the footbridge')).toContain('footbridge');
+  });
+
+  test('marks no line by itself', () => {
+    const lines = [
+      { start: 0, end: opening.length },
+      { start: opening.length, end: text.length },
+    ];
+    expect(findLines({ text, lines }, 'the footbridge')).toEqual([lines[1]]);
+  });
+});
+
 test('a word that is split across two lines marks both', () => {
   const lines = [
     { start: 0, end: 9 },

@@ -4,6 +4,17 @@ export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 
 const TRIGRAM = 3;
+const DATE = /^\d\d?\.\d\d?\.\d{2,4}$/;
+// Papers write amounts and dates in several ways, and members type them in any.
+const RESPELLINGS = [
+  (word) => word.replace(/(\d)([%€])/g, '$1 $2'), // 50% as 50 %
+  (word) => word.replace(/(\d) ([%€])/g, '$1$2'), // 50 % as 50%
+  (word) => word.replace(/\d(?=(\d{3})+(?!\d))/g, '$&.'), // 5000 as 5.000
+  (word) => word.replace(/(\d)[.,](?=\d{3}(?!\d))/g, '$1'), // 5.000 as 5000
+  (word) => (DATE.test(word) ? word.replace(/\b\d\./g, '0$&') : word), // 1.2.27 as 01.02.27
+  (word) => (DATE.test(word) ? word.replace(/\b0(?=\d\.)/g, '') : word), // 01.02.27 as 1.2.27
+];
+
 const lengthOf = (word) => [...fold(word).trim()].length;
 
 // "§ 34", "Anlage 3" and "Plan B" mean something only together.
@@ -20,19 +31,30 @@ function wordsOf(query) {
 }
 
 /** "long-term" at the end of a line is read from the paper as "longterm". */
-function spellingsOf(word) {
-  const withoutOneHyphen = [...word.matchAll(/\p{L}{2}-(?=\p{L})/gu)].map(
+function withoutOneHyphen(word) {
+  return [...word.matchAll(/\p{L}{2}-(?=\p{L})/gu)].map(
     ({ index }) => word.slice(0, index + 2) + word.slice(index + 3),
   );
-  return [word, ...withoutOneHyphen].map((spelling) => fold(spelling).trim());
 }
 
-function termOf(word, { mayStartWord }) {
-  const length = lengthOf(word);
-  if (length >= TRIGRAM) return spellingsOf(word);
-  const wordStart = ` ${fold(word).trim()}`;
-  return [mayStartWord && length === TRIGRAM - 1 ? wordStart : `${wordStart} `];
+function spellingsOf(word) {
+  const spellings = new Set([word, ...withoutOneHyphen(word)]);
+  for (const respell of RESPELLINGS) {
+    for (const spelling of [...spellings]) spellings.add(respell(spelling));
+  }
+  return [...spellings].map((spelling) => fold(spelling).trim());
 }
+
+/** Adds the spaces that tie a spelling to the start and the end of a word. */
+function withBounds(spelling, { mayStartWord }) {
+  const { length } = [...spelling];
+  // "B-Plan" is not in "Betrieb planen".
+  if (length >= TRIGRAM) return /^[a-z] /.test(spelling) ? ` ${spelling}` : spelling;
+  return mayStartWord && length === TRIGRAM - 1 ? ` ${spelling}` : ` ${spelling} `;
+}
+
+const termOf = (word, reading) =>
+  spellingsOf(word).map((spelling) => withBounds(spelling, reading));
 
 /**
  * The ways to read a query, the best first. A reading is a list of terms that must all occur, and a
