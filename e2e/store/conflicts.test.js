@@ -1,6 +1,7 @@
 import { idsIn, settle, writeNote } from '@margenda/dev/testing/inspectTablet.js';
 import { syncedTablet, syncFully } from '@margenda/dev/testing/town.js';
 import { DAY, HOUR, MINUTE } from '@margenda/mobile/src/config/time.js';
+import { createNoteDraft } from '@margenda/mobile/src/services/notes/noteDraft.js';
 import { setUpCouncil } from './support.js';
 
 const council = setUpCouncil();
@@ -161,6 +162,15 @@ describe('in an editor that was open when the other tablet’s change arrived', 
     await home.services.notes.edit(noteId, { text: 'Original!', replacing: 'Original' });
     await connect(home, office);
     await expectOnBoth({ note: 'Original!', copies: ['From the office'] });
+  });
+
+  test('deleting keeps the text that the member never saw', async () => {
+    const draft = createNoteDraft(home.services.notes, { id: noteId, text: 'Original' });
+    await type(office, 'From the office');
+    await connect(office, home);
+    await draft.remove();
+    await connect(home, office);
+    await expectOnBoth({ copies: ['From the office'] });
   });
 
   test('typing on brings a deleted note back', async () => {

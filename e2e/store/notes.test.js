@@ -185,12 +185,15 @@ describe('a note that the server refuses', () => {
     expect(tablet.state.uploads.get()).toMatchObject({ pendingNotes: 0, refusedNotes: 0 });
   });
 
-  test('with a fault of its own holds up no other', async () => {
+  test.each([
+    ['with a fault of its own', { status: 500, body: { code: 'server_error' } }],
+    ['through a firewall that objects to its words', { status: 403, body: 'Forbidden' }],
+  ])('%s holds up no other', async (_how, fault) => {
     const tablet = await syncedTablet(council);
     tablet.goOffline();
     const id = await writeNote(tablet, 'map', 'Trips the server');
     await writeNote(tablet, 'map', 'Harmless');
-    await council.setFaults([{ path: id, fault: { status: 500, body: { code: 'server_error' } } }]);
+    await council.setFaults([{ path: id, fault }]);
 
     tablet.goOnline();
     await settle(tablet);
@@ -282,6 +285,20 @@ test('a note takes 4,000 characters, and one more is refused without harm', asyn
   await syncFully(tablet);
 
   expect(await textsOnServer()).toEqual([longest]);
+});
+
+test.each([
+  ['half an emoji', '\ud83c'],
+  ['a null character', '\0'],
+])('typing on after pasting %s loses nothing and makes no conflict copy', async (_what, odd) => {
+  const tablet = await syncedTablet(council);
+  const pasted = `Oak${odd}`;
+  const id = await writeNote(tablet, 'map', pasted);
+
+  await tablet.services.notes.edit(id, { text: `${pasted} trees`, replacing: pasted });
+  await syncFully(tablet);
+
+  expect(await textsOnServer()).toEqual(['Oak\ufffd trees']);
 });
 
 test('a highlight dragged past the edge of a dense page is still accepted', async () => {

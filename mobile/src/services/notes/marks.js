@@ -1,3 +1,4 @@
+import { groupBy } from '../../db/groupBy.js';
 import { boxAround, centreOf, contains, growTo } from '../viewer/boxes.js';
 
 // Margin notes are pinned down the right margin. Both figures are in widths of the page.
@@ -9,14 +10,7 @@ export const isDrawnOn = (note, paper) =>
   note.documentId === paper.documentId && note.documentChecksum === paper.checksum;
 
 /** Sorts notes by document, for `notesOn` and for lists. */
-export function groupByDocument(notes) {
-  const byDocument = new Map();
-  for (const note of notes) {
-    if (!byDocument.has(note.documentId)) byDocument.set(note.documentId, []);
-    byDocument.get(note.documentId).push(note);
-  }
-  return byDocument;
-}
+export const groupByDocument = (notes) => groupBy(notes, (note) => note.documentId);
 
 export function notesOn(notesByDocument, paper, page) {
   const notes = notesByDocument.get(paper.documentId) ?? [];

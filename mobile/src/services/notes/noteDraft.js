@@ -1,10 +1,11 @@
 import { MAX_NOTE_LENGTH } from '@margenda/shared/notes.js';
 import pLimit from 'p-limit';
+import { excessOver } from '../typedText.js';
 
 let draftCount = 0;
 
 /** By how many characters a text is too long for a note. */
-export const excessOf = (text) => [...text].length - MAX_NOTE_LENGTH;
+export const excessOf = (text) => excessOver(MAX_NOTE_LENGTH, text);
 
 /** What `notes.create` takes, for a note on the version of a paper that is being read. */
 export const newNote = (paper, page, fields) => ({
@@ -57,7 +58,7 @@ export function createNoteDraft(notes, note) {
       }
     });
 
-  const remove = () => inTurn(() => draft.id && notes.remove(draft.id));
+  const remove = () => inTurn(() => draft.id && notes.remove(draft.id, saved.text));
 
   draftCount += 1;
   return {

@@ -2,19 +2,24 @@ import { ERROR_CODES } from '@margenda/shared/errors.js';
 import { lacksComment, MAX_COMMENT_LENGTH, TASK_RESPONSES } from '@margenda/shared/tasks.js';
 import { acknowledgeAnswer, queueAnswer, readTaskToAnswer } from '../../db/answers.js';
 import { AppError } from '../AppError.js';
+import { excessOver, storable } from '../typedText.js';
 
 const isAnswered = (task) => task.state === 'pendingUpload' || task.state === 'done';
+
+/** The code of what is wrong with the answer's comment, or null. */
+export function findCommentFault(answer) {
+  if (lacksComment(answer)) return 'comment_required';
+  return excessOver(MAX_COMMENT_LENGTH, answer.comment ?? '') > 0 ? 'text_too_long' : null;
+}
 
 /** The code of what speaks against the answer, or null. */
 function findObstacle(task, answer, now) {
   if (isAnswered(task)) return ERROR_CODES.alreadyAnswered;
   if (now > Date.parse(task.deadline)) return ERROR_CODES.deadlinePassed;
   if (!TASK_RESPONSES[task.type]?.includes(answer.response)) return ERROR_CODES.invalidRequest;
-  if (lacksComment(answer)) return 'comment_required';
-  if ([...(answer.comment ?? '')].length > MAX_COMMENT_LENGTH) return 'text_too_long';
   if (!task.checksum || task.storedChecksum !== task.checksum) return 'document_missing';
   if (answer.documentChecksum !== task.checksum) return ERROR_CODES.documentChanged;
-  return null;
+  return findCommentFault(answer);
 }
 
 /** The member's answers to tasks. One that is queued expires only when the server says so. */
@@ -35,7 +40,7 @@ export function createAnswers({ db, serverClock, uploads }) {
     async give(taskId, { response, comment, documentChecksum }) {
       await db.write(queue, taskId, {
         response,
-        comment: comment?.trim() || null,
+        comment: storable(comment ?? '').trim() || null,
         documentChecksum,
       });
       await uploads.count();

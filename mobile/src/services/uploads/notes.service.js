@@ -7,6 +7,7 @@ import { listUnknownIds } from '../../db/records.js';
 import { AppError } from '../AppError.js';
 import { newId } from '../ids.js';
 import { createTimer } from '../timing.js';
+import { excessOver, storable } from '../typedText.js';
 import { conflictCopyOf } from './reconcile.js';
 import { keepConflictCopies } from './serverNotes.js';
 
@@ -17,8 +18,7 @@ const clamp = (fraction) => Math.min(1, Math.max(0, fraction));
 const withinPage = ({ x, y, w, h }) => ({ x: clamp(x), y: clamp(y), w: clamp(w), h: clamp(h) });
 
 function assertFits(text) {
-  const isTooLong = text.length > MAX_NOTE_LENGTH && [...text].length > MAX_NOTE_LENGTH;
-  if (isTooLong) throw new AppError('text_too_long');
+  if (excessOver(MAX_NOTE_LENGTH, text) > 0) throw new AppError('text_too_long');
 }
 
 async function loadOwnNote(sql, id) {
@@ -28,6 +28,12 @@ async function loadOwnNote(sql, id) {
 }
 
 const saveUnsent = (sql, note) => saveNotes(sql, [{ ...note, syncState: 'local', refusal: null }]);
+
+/** Another tablet's text may have arrived behind the editor, which still showed `seenText`. */
+async function keepUnseenText(sql, note, changed, seenText = note.text) {
+  const copy = storable(seenText) === storable(note.text) ? null : conflictCopyOf(note, changed);
+  if (copy) await keepConflictCopies(sql, [copy]);
+}
 
 /** The member's own notes. Each call resolves once it is stored; they are stored in call order. */
 export function createNotes({ adapters: { clock, crypto }, state, db, serverClock, uploads }) {
@@ -57,7 +63,7 @@ export function createNotes({ adapters: { clock, crypto }, state, db, serverCloc
       page,
       type,
       color,
-      text,
+      text: storable(text),
       rect: rect && withinPage(rect),
       quote: quote && hasPaper ? [...quote].slice(0, MAX_QUOTE_LENGTH).join('') : null,
       shared: false,
@@ -74,22 +80,24 @@ export function createNotes({ adapters: { clock, crypto }, state, db, serverCloc
 
   async function edit(sql, id, changes) {
     const note = await loadOwnNote(sql, id);
-    const { text = note.text, color = note.color, replacing = note.text } = changes;
+    const text = storable(changes.text ?? note.text);
+    const color = changes.color ?? note.color;
     assertFits(text);
     if (text === note.text && (color === note.color || note.deleted)) return;
 
     const edited = { ...note, text, color, deleted: false };
-    const unseenText = replacing === note.text ? null : conflictCopyOf(note, edited);
-    if (unseenText) await keepConflictCopies(sql, [unseenText]);
+    await keepUnseenText(sql, note, edited, changes.replacing);
     await saveEdit(sql, edited);
     if (color !== note.color || note.deleted) sql.markChanged();
     else redraw.start(REDRAW_PAUSE);
   }
 
-  async function remove(sql, id) {
+  async function remove(sql, id, seenText) {
     const note = await loadOwnNote(sql, id);
     if (note.deleted) return;
-    await saveEdit(sql, { ...note, deleted: true, text: '', quote: null });
+    const deleted = { ...note, deleted: true, text: '', quote: null };
+    await keepUnseenText(sql, note, deleted, seenText);
+    await saveEdit(sql, deleted);
     sql.markChanged();
   }
 
@@ -120,7 +128,9 @@ export function createNotes({ adapters: { clock, crypto }, state, db, serverCloc
      */
     edit: (id, changes) => change(edit, id, changes),
 
-    remove: (id) => change(remove, id),
+    /** `seenText` is optional, and does what `replacing` does for an edit. */
+    remove: (id, seenText) => change(remove, id, seenText),
+
     setShared: (id, shared) => change(setShared, id, shared),
     stop: redraw.stop,
   };

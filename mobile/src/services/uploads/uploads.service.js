@@ -9,6 +9,8 @@ const TYPING_PAUSE = 2 * SECOND;
 const RETRY_DELAY = 30 * SECOND;
 // Two tablets that are both being typed on could otherwise conflict without end.
 const MAX_ROUNDS = 3;
+// A firewall objects to one upload's words or size, or the server trips over it.
+const STATUSES_OF_ONE_UPLOAD = [403, 413, 500];
 
 const countUnsent = async (sql) => ({
   ...(await countUnsentNotes(sql)),
@@ -28,12 +30,12 @@ export function createUploads(services) {
   const count = async () => state.uploads.set(await db.read(countUnsent));
   const maySend = () => isStarted && connection.mayUseNetwork();
 
-  /** A fault of the server with one upload holds up no other. Any other failure ends the run. */
+  /** A fault with one upload holds up no other. Any other failure ends the run. */
   async function sendOne(sender, what, signal) {
     try {
       return await serverTurn(() => maySend() && sender(services, what, signal));
     } catch (error) {
-      if (error.status !== 500) throw error;
+      if (!STATUSES_OF_ONE_UPLOAD.includes(error.status)) throw error;
       return false;
     }
   }
