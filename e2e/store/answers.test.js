@@ -150,6 +150,18 @@ describe('an answer given offline', () => {
     await tablet.services.answers.acknowledge('vote');
     expect(await voteOn(tablet)).toBeUndefined();
   });
+
+  test('to a task that was withdrawn by mistake can be given again once it is back', async () => {
+    const tablet = await tabletWithQueuedVote();
+    await council.publish({ tasks: [withdrawn('vote')] });
+    await reconnect(tablet);
+    await tablet.services.answers.acknowledge('vote');
+
+    await council.publish({ tasks: [VOTE_TASK] });
+    await syncFully(tablet);
+
+    expect(await voteOn(tablet)).toMatchObject({ state: 'open', response: null });
+  });
 });
 
 test('a refusal for a replaced paper brings the new version by itself', async () => {

@@ -1,4 +1,11 @@
+import { ERROR_CODES } from '@margenda/shared/errors.js';
 import { idsOf, LISTED, runForListed, upsertRows } from './batches.js';
+
+const LASTING_REFUSALS = [
+  ERROR_CODES.deadlinePassed,
+  ERROR_CODES.alreadyAnswered,
+  ERROR_CODES.documentChanged,
+];
 
 const TASK_FIELDS = [
   'id',
@@ -85,11 +92,16 @@ export async function settleAnswer(sql, taskId, { task, refusal }) {
   sql.markChanged();
 }
 
+/** A refusal whose cause may pass, as when a task is withdrawn by mistake, is then forgotten. */
 export async function acknowledgeAnswer(sql, taskId) {
   const { changes } = await sql.run(
     'UPDATE answers SET needsAttention = 0 WHERE taskId = ? AND needsAttention',
     [taskId],
   );
+  await sql.run(`DELETE FROM answers WHERE taskId = ? AND refusal NOT IN ${LISTED}`, [
+    taskId,
+    JSON.stringify(LASTING_REFUSALS),
+  ]);
   await deleteSettledWithdrawnTasks(sql);
   if (changes > 0) sql.markChanged();
 }
