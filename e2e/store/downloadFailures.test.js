@@ -1,10 +1,18 @@
 import { truncateSync } from 'node:fs';
-import { filesOn, paperOf, pathOfUri, settle, until } from '@margenda/dev/testing/inspectTablet.js';
+import {
+  filesOn,
+  openedChecksum,
+  paperOf,
+  pathOfUri,
+  settle,
+  until,
+} from '@margenda/dev/testing/inspectTablet.js';
 import { syncedTablet, syncFully } from '@margenda/dev/testing/town.js';
 import { DAY, MINUTE, SECOND } from '@margenda/mobile/src/config/time.js';
 import {
   filesAskedOf,
   hasSearchText,
+  leaveAndReturn,
   meetingIn,
   paper,
   setUpCouncil,
@@ -16,6 +24,16 @@ const council = setUpCouncil();
 const EXTRA = { meetings: [meetingIn(2, 'extra')] };
 const EXTRA_FILE = '/documents/extra/file';
 const [LITTLE_SPACE, MUCH_SPACE] = [499e6, 5e9];
+
+/** Adapters on which no row can be written and no new folder made. */
+function onFullDisk({ database, files, ...others }) {
+  const refuse = () => Promise.reject(new Error('database or disk is full'));
+  const open = async (key) => ({ ...(await database.open(key)), run: refuse });
+  async function makeFolder(folder) {
+    if ((await files.sizeOf(folder)) === null) await refuse();
+  }
+  return { ...others, database: { ...database, open }, files: { ...files, makeFolder } };
+}
 
 describe('a download that goes wrong', () => {
   async function tabletAfter(faults, publication = EXTRA) {
@@ -72,6 +90,7 @@ describe('a download that goes wrong', () => {
   test.each([
     ['Retry', (tablet) => tablet.services.downloads.request('extra')],
     ['the next launch', (tablet) => tablet.restart()],
+    ['returning to the app', leaveAndReturn],
   ])('for good is fetched on %s', async (_when, act) => {
     const tablet = await tabletAfter([{ path: EXTRA_FILE, fault: 'corrupt', times: 4 }]);
     await useUpRetries(tablet);
@@ -82,6 +101,17 @@ describe('a download that goes wrong', () => {
 
     expect(await stateOf(tablet, 'extra')).toBe('done');
     expect(tablet.state.downloads.get().failedCount).toBe(0);
+  });
+
+  test('has all its retries again after the app was put to sleep', async () => {
+    const tablet = await tabletAfter([{ path: EXTRA_FILE, fault: 'cutShort', times: 4 }]);
+    for (const delay of [10 * SECOND, MINUTE]) await wait(tablet, delay);
+
+    leaveAndReturn(tablet);
+    await settle(tablet);
+    await useUpRetries(tablet);
+
+    expect(await stateOf(tablet, 'extra')).toBe('done');
   });
 
   test('does not delay another document with the same file', async () => {
@@ -153,6 +183,17 @@ describe('a download that goes wrong', () => {
 
     tablet.adapters.clock.advance(5 * SECOND);
     expect(signal.aborted).toBe(true);
+  });
+
+  test('keeps no stored paper closed at a launch on a full disk', async () => {
+    const tablet = await tabletAfter([{ path: EXTRA_FILE, fault: 'corrupt' }]);
+    await useUpRetries(tablet);
+    await tablet.quit();
+
+    await tablet.launch(onFullDisk(tablet.adapters));
+
+    expect(tablet.state.account.get().status).toBe('signedIn');
+    expect(await openedChecksum(tablet, 'map')).toBe((await paperOf(tablet, 'map')).checksum);
   });
 
   test('because the disk fills leaves no half file, and succeeds once there is space', async () => {

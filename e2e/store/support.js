@@ -94,6 +94,9 @@ export function whileInFlight(tablet, pathStart, action) {
   };
 }
 
+export const leaveAndReturn = ({ adapters: { appState } }) =>
+  ['inactive', 'background', 'active'].forEach(appState.set);
+
 export async function hasSearchText(tablet, word) {
   return (await tablet.rows('SELECT 1 FROM pages WHERE text LIKE ?', [`%${word}%`])).length > 0;
 }

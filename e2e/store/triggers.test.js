@@ -2,14 +2,11 @@ import { MOBILE_DATA } from '@margenda/dev/stand-ins/network.js';
 import { paperOf, settle, until } from '@margenda/dev/testing/inspectTablet.js';
 import { syncedTablet } from '@margenda/dev/testing/town.js';
 import { MINUTE } from '@margenda/mobile/src/config/time.js';
-import { meetingIn, pathsAskedOf, setUpCouncil, whileInFlight } from './support.js';
+import { leaveAndReturn, meetingIn, pathsAskedOf, setUpCouncil, whileInFlight } from './support.js';
 
 const council = setUpCouncil();
 
 describe('a sync starts', () => {
-  const leaveAndReturn = ({ adapters: { appState } }) =>
-    ['inactive', 'background', 'active'].forEach(appState.set);
-
   function reconnect(tablet) {
     tablet.goOffline();
     tablet.goOnline();

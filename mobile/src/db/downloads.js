@@ -77,7 +77,8 @@ export function forgiveFailure(sql, checksum) {
   ]);
 }
 
-/** Each launch gives failed downloads a new chance, since the member may not have noticed them. */
-export function requeueUnfinishedFiles(sql) {
-  return sql.run("UPDATE files SET state = 'queued' WHERE state IN ('downloading', 'failed')");
+/** `state` is 'downloading' or 'failed'. */
+export async function requeueFiles(sql, state) {
+  const { changes } = await sql.run("UPDATE files SET state = 'queued' WHERE state = ?", [state]);
+  if (changes > 0) sql.markChanged();
 }

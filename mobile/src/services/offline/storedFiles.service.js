@@ -114,9 +114,12 @@ export function createStoredFiles({ adapters, db, keychain, searchIndex, reportP
   return {
     readKey,
 
+    /** The folder itself stays, since a full disk might not let it be made again. */
     async load() {
-      await files.remove(SCRATCH_FOLDER);
       await files.makeFolder(SCRATCH_FOLDER);
+      for (const name of await files.list(SCRATCH_FOLDER)) {
+        await files.remove(`${SCRATCH_FOLDER}/${name}`);
+      }
     },
 
     /** Takes a verified download with its pages. Only then is the paper ready. */

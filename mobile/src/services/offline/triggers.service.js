@@ -18,6 +18,12 @@ export function createTriggers({
   });
   let unsubscribes = [];
 
+  /** The system breaks off downloads while the app is away, which is no fault of the files. */
+  function syncAfresh() {
+    downloads.forgiveFailures();
+    sync.run();
+  }
+
   function followRuns() {
     return state.sync.subscribe(({ isRunning, outcome }, previous) => {
       if (isRunning || !previous.isRunning) return;
@@ -30,7 +36,7 @@ export function createTriggers({
     let wasAway = appState.current() === 'background';
     return appState.subscribe((current) => {
       if (current === 'inactive') return;
-      if (current === 'active' && wasAway) sync.run();
+      if (current === 'active' && wasAway) syncAfresh();
       wasAway = current === 'background';
     });
   }
@@ -107,7 +113,7 @@ export function createTriggers({
         followSettings(),
         followRefusals(),
       ];
-      sync.run();
+      syncAfresh();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { countFailedFiles, forgiveFailure, requeueUnfinishedFiles } from '../../../db/downloads.js';
+import { countFailedFiles, forgiveFailure, requeueFiles } from '../../../db/downloads.js';
 import { readFact, writeFact } from '../../../db/facts.js';
 import { readVersions } from '../../../db/files.js';
 import { createLane } from '../../timing.js';
@@ -86,6 +86,12 @@ export function createDownloads(services) {
       await request(documentId);
     },
 
+    /** Gives every download all its retries again. The next sync starts them. */
+    forgiveFailures() {
+      runner.forgetAllFailures();
+      track(db.write(requeueFiles, 'failed'));
+    },
+
     async consent() {
       await rememberConsent();
       runner.proceed();
@@ -96,7 +102,8 @@ export function createDownloads(services) {
       state.downloads.reset();
       requestedIds = [];
       hasConsent = Boolean(await db.read(readFact, 'downloadConsent'));
-      await db.write(requeueUnfinishedFiles);
+      // A full disk can refuse this, and must not keep the stored papers closed.
+      await db.write(requeueFiles, 'downloading').catch(reportProblem);
     },
 
     async stop() {

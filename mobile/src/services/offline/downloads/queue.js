@@ -17,6 +17,10 @@ export function createQueue(clock, onDue) {
     failureCounts.delete(checksum);
   }
 
+  function forgetAllFailures() {
+    for (const checksum of failureCounts.keys()) forgetFailures(checksum);
+  }
+
   function drop({ checksum, sizeBytes }) {
     forgetFailures(checksum);
     if (files.delete(checksum)) remainingBytes -= sizeBytes;
@@ -25,6 +29,7 @@ export function createQueue(clock, onDue) {
   return {
     drop,
     forgetFailures,
+    forgetAllFailures,
     get: (checksum) => files.get(checksum),
 
     replace(planned) {
@@ -41,7 +46,7 @@ export function createQueue(clock, onDue) {
     },
 
     clear() {
-      for (const checksum of failureCounts.keys()) forgetFailures(checksum);
+      forgetAllFailures();
       files = new Map();
       remainingBytes = 0;
       done = NOTHING;

@@ -121,6 +121,7 @@ export function createRunner(services, track) {
     proceed,
     interrupt,
     forgetFailures: queue.forgetFailures,
+    forgetAllFailures: queue.forgetAllFailures,
 
     /** Takes a new plan. A download that is no longer in it stops. */
     follow(planned) {
