@@ -122,6 +122,7 @@ describeServers((council) => {
       documentChecksum: 'abc',
       shared: 'yes',
       updatedAt: 'yesterday',
+      createdAt: '9999-12-31T23:59:59-01:00',
       edits: { kitchen: -1 },
     };
     for (const [field, value] of Object.entries(faults)) {

@@ -23,7 +23,9 @@ const instant = z
     ],
     'Expected an ISO 8601 time with its offset',
   )
-  .transform((time) => new Date(time).toISOString());
+  .transform((time) => new Date(time).toISOString())
+  // No tablet takes a page of changes with such a time, so one note would stop its group's sync.
+  .refine((time) => /^\d{4}-/.test(time), 'Expected a year of four digits in UTC');
 const fraction = z.number().min(0).max(1);
 const orNull = (schema) => schema.nullable().default(null);
 const cursor = z.string().default('').transform(parseCursor);
