@@ -135,6 +135,18 @@ describe('a download that goes wrong', () => {
     expect(await stateOf(tablet, 'extra')).toBe('done');
   });
 
+  test('uses up no retry while the server lets nobody log in', async () => {
+    const tablet = await tabletAfter([{ path: EXTRA_FILE, fault: 'corrupt' }]);
+    await council.setTime(Date.now() + 7 * DAY);
+    await council.setFaults([{ path: '/auth/login', fault: 'unavailable' }]);
+    await useUpRetries(tablet);
+
+    await council.setFaults([]);
+    await wait(tablet, 30 * SECOND);
+
+    expect(await stateOf(tablet, 'extra')).toBe('done');
+  });
+
   test('uses up no retry when the network goes', async () => {
     const tablet = await syncedTablet(council);
     const line = holdTransfers(tablet);

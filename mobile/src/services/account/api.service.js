@@ -3,6 +3,9 @@ import { AppError } from '../AppError.js';
 import { callServer, headersFor } from './callServer.js';
 import { logIn } from './login.js';
 
+/** The status of a call whose token has expired, also when no new one could be had. */
+export const SESSION_ENDED = 401;
+
 /** Calls to the council's server as the signed-in member. */
 export function createApi({ adapters: { clock }, state, keychain, account }) {
   let renewal = null;
@@ -16,7 +19,7 @@ export function createApi({ adapters: { clock }, state, keychain, account }) {
     if (error.code === ERROR_CODES.credentialsRejected) return account.demandSignIn();
     if (error.code === 'cancelled') throw error;
     state.connection.set({ isReachable: false });
-    throw new AppError('unreachable', { cause: error });
+    throw new AppError('unreachable', { status: SESSION_ENDED, cause: error });
   }
 
   async function logInAgain(expiredToken, signal) {
@@ -58,7 +61,7 @@ export function createApi({ adapters: { clock }, state, keychain, account }) {
     try {
       return await attemptWith(token);
     } catch (error) {
-      if (error.status !== 401) throw error;
+      if (error.status !== SESSION_ENDED) throw error;
       await renew(token);
       return attemptWith(await keychain.readToken());
     }

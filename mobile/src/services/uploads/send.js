@@ -2,12 +2,13 @@
 import { ERROR_CODES } from '@margenda/shared/errors.js';
 import { settleAnswer } from '../../db/answers.js';
 import { isSameNote, loadNote, saveNotes, SENT_FIELDS } from '../../db/noteRows.js';
+import { SESSION_ENDED } from '../account/api.service.js';
 import { carriesNote, carriesTask, checked } from '../replies.js';
 import { takeServerNotes } from './serverNotes.js';
 
 const CONFLICT = 409;
 // An ended session and a busy server say nothing against what was sent.
-const PASSING_STATUSES = [401, 408, 429];
+const PASSING_STATUSES = [SESSION_ENDED, 408, 429];
 
 /** Gives the `reply`, and the `refusal`'s code if there is one. Other failures are thrown. */
 async function submit(api, request) {

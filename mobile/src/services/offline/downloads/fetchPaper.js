@@ -7,7 +7,7 @@ import { scratchPath } from '../paths.js';
 // A limit on silence, not on the whole transfer, so that a large file on a slow line succeeds.
 const SILENCE_LIMIT = 30 * SECOND;
 
-const failure = (cause) => new AppError('download_failed', { cause });
+const failure = (cause) => new AppError('download_failed', { status: cause?.status, cause });
 const routeOf = (file, part) => `/documents/${encodeURIComponent(file.documentId)}/${part}`;
 
 async function fetchFile(

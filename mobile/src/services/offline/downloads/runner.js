@@ -1,5 +1,6 @@
 import { SECOND } from '../../../config/time.js';
 import { countFailedFiles, setDownloadState } from '../../../db/downloads.js';
+import { SESSION_ENDED } from '../../account/api.service.js';
 import { AppError } from '../../AppError.js';
 import { createTimer } from '../../timing.js';
 import { fetchPaper } from './fetchPaper.js';
@@ -35,14 +36,21 @@ export function createRunner(services, track) {
       return true;
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
-      if (!signal.aborted) rest.start(REST);
       return false;
     }
   }
 
-  /** A retry is used up only if the fault can lie with the file: not offline, nor on a full disk. */
+  /** Not when offline, on a full disk, or while the server is away or lets nobody log in. */
+  async function mayLieWithFile(error, signal) {
+    if (signal.aborted || !(await hasSpace())) return false;
+    if (error.status !== SESSION_ENDED && (await isServerThere(signal))) return true;
+    if (!signal.aborted) rest.start(REST);
+    return false;
+  }
+
+  /** A retry is used up only if the fault can lie with the file. */
   async function handleFailure({ file, signal }, error) {
-    const mayBeTheFile = !signal.aborted && (await hasSpace()) && (await isServerThere(signal));
+    const mayBeTheFile = await mayLieWithFile(error, signal);
     if (mayBeTheFile && !(error instanceof AppError)) reportProblem(error);
     const hasFailed = mayBeTheFile && !queue.retryLater(file);
     await db.write(setDownloadState, file.checksum, hasFailed ? 'failed' : 'queued');
