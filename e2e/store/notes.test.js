@@ -301,13 +301,22 @@ test.each([
   expect(await textsOnServer()).toEqual(['Oak\ufffd trees']);
 });
 
-test('a highlight dragged past the edge of a dense page is still accepted', async () => {
+test('a highlight dragged past the edge of the page is still accepted', async () => {
   const tablet = await syncedTablet(council);
   const id = await writeNote(tablet, 'map', '', {
     type: 'highlight',
     rect: { x: -0.01, y: 0, w: 1.02, h: 1 },
-    quote: 'x'.repeat(9000),
   });
   await syncFully(tablet);
   expect(await noteOf(tablet, id)).toMatchObject({ syncState: 'synced' });
+});
+
+test('a quote too long for a note is sent shortened, and says so', async () => {
+  const tablet = await syncedTablet(council);
+  const id = await writeNote(tablet, 'map', '', { quote: 'x'.repeat(9000) });
+  await syncFully(tablet);
+  expect(await noteOf(tablet, id)).toMatchObject({
+    syncState: 'synced',
+    quote: `${'x'.repeat(3999)}…`,
+  });
 });

@@ -1,4 +1,5 @@
 // The meeting filter: which bodies the member has selected.
+import { LISTED } from './batches.js';
 
 export const listBodies = (sql) => sql.all('SELECT id, name, isMember, selected FROM bodies');
 
@@ -6,7 +7,7 @@ export const countSelectedBodies = (sql) =>
   sql.get('SELECT count(*) AS total, count(*) FILTER (WHERE selected) AS selected FROM bodies');
 
 export async function selectBodies(sql, { ids, isSelected }) {
-  await sql.run('UPDATE bodies SET selected = ? WHERE id IN (SELECT value FROM json_each(?))', [
+  await sql.run(`UPDATE bodies SET selected = ? WHERE id IN ${LISTED}`, [
     isSelected,
     JSON.stringify(ids),
   ]);

@@ -1,4 +1,4 @@
-import { insertRows, LISTED } from './batches.js';
+import { insertRows, LISTED, runForListed, selectIds } from './batches.js';
 import { newestPlaceOf } from './places.js';
 
 // A page's id is the age of its file in days, times this, plus a running number.
@@ -43,11 +43,9 @@ function indexNewIds(sql, { free, last }) {
   );
 }
 
-function unindex(sql, idsJson) {
-  return sql.run(`DELETE FROM pageTrigrams WHERE rowid IN ${LISTED}`, [idsJson]);
+function unindex(sql, pageIds) {
+  return runForListed(sql, `DELETE FROM pageTrigrams WHERE rowid IN ${LISTED}`, pageIds);
 }
-
-const idsJsonOf = (rows) => JSON.stringify(rows.map((row) => row.id));
 
 /** Stores and indexes those of the pages that are not there yet. */
 export async function addPages(sql, checksum, pages) {
@@ -69,29 +67,30 @@ export async function addPages(sql, checksum, pages) {
 
 /** Removes up to `limit` pages of these files, and says how many. */
 export async function removePages(sql, checksums, limit) {
-  const rows = await sql.all(`SELECT id FROM pages WHERE checksum IN ${LISTED} LIMIT ?`, [
+  const pageIds = await selectIds(sql, `SELECT id FROM pages WHERE checksum IN ${LISTED} LIMIT ?`, [
     JSON.stringify(checksums),
     limit,
   ]);
-  await unindex(sql, idsJsonOf(rows));
-  await sql.run(`DELETE FROM pages WHERE id IN ${LISTED}`, [idsJsonOf(rows)]);
-  return rows.length;
+  await unindex(sql, pageIds);
+  await runForListed(sql, `DELETE FROM pages WHERE id IN ${LISTED}`, pageIds);
+  return pageIds.length;
 }
 
 /** Gives up to `limit` pages of a file ids of its present day, and says how many. */
 export async function redatePages(sql, checksum, limit) {
   const ids = await idsFor(sql, checksum);
-  const rows = await sql.all(
+  const pageIds = await selectIds(
+    sql,
     'SELECT id FROM pages WHERE checksum = ? AND id NOT BETWEEN ? AND ? ORDER BY page LIMIT ?',
     [checksum, ids.first, ids.last, limit],
   );
-  await unindex(sql, idsJsonOf(rows));
+  await unindex(sql, pageIds);
   await sql.run(`UPDATE pages SET id = ? + page WHERE id IN ${LISTED}`, [
     ids.free,
-    idsJsonOf(rows),
+    JSON.stringify(pageIds),
   ]);
   await indexNewIds(sql, ids);
-  return rows.length;
+  return pageIds.length;
 }
 
 /** The next indexed files after a checksum, and whether each is gone or has changed its day. */

@@ -1,18 +1,12 @@
-export function isOnline(connection) {
-  return connection.isConnected && connection.isReachable;
-}
-
-export function isHeldForWifi(connection, settings) {
-  return (
-    connection.isConnected &&
-    connection.isMobileData &&
-    settings.wifiOnly &&
-    !connection.isMobileDataAllowed
-  );
+/** Why the app may not use the network: offline, heldForWifi, or null. */
+export function hindranceOf({ isConnected, isMobileData, isMobileDataAllowed }, { wifiOnly }) {
+  if (!isConnected) return 'offline';
+  return isMobileData && wifiOnly && !isMobileDataAllowed ? 'heldForWifi' : null;
 }
 
 /** Follows the tablet's network, and says whether the member lets the app use it. */
 export function createConnection({ adapters: { network }, state }) {
+  const hindrance = () => hindranceOf(state.connection.get(), state.settings.get());
   let stopFollowing = null;
 
   return {
@@ -24,10 +18,8 @@ export function createConnection({ adapters: { network }, state }) {
 
     stopFollowing: () => stopFollowing?.(),
 
-    mayUseNetwork() {
-      const connection = state.connection.get();
-      return connection.isConnected && !isHeldForWifi(connection, state.settings.get());
-    },
+    hindrance,
+    mayUseNetwork: () => hindrance() === null,
 
     allowMobileDataOnce: () => state.connection.set({ isMobileDataAllowed: true }),
     endMobileDataOnce: () => state.connection.set({ isMobileDataAllowed: false }),

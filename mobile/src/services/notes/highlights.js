@@ -1,4 +1,3 @@
-import { MAX_QUOTE_LENGTH } from '@margenda/shared/notes.js';
 import { boxAround, boxBetween, centreOf, contains, growTo, overlaps } from '../viewer/boxes.js';
 
 // The highlighter's tip, as a share of a fingertip.
@@ -47,7 +46,5 @@ export function quoteOf({ text, lines }, box) {
       return `${continuesWord ? '' : ' '}${text.slice(line.start, line.end)}`;
     })
     .join('');
-  if (quote.length <= MAX_QUOTE_LENGTH) return quote || null;
-  // The cut must not leave half of a character that takes two code units.
-  return `${quote.slice(0, MAX_QUOTE_LENGTH - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+  return quote || null;
 }

@@ -6,13 +6,8 @@ import { movePosition, readPosition } from './position.js';
 export function createSync(services) {
   const { state, db, connection, reportProblem, syncTurn } = services;
   const { feed, cleanUp, storedFiles, uploads, downloads } = services;
+  const { hindrance } = connection;
   const newsListeners = new Set();
-
-  /** Why the network cannot be used, or null. */
-  function hindrance() {
-    if (connection.mayUseNetwork()) return null;
-    return state.connection.get().isConnected ? 'heldForWifi' : 'offline';
-  }
 
   async function pullChanges(signal) {
     if (hindrance()) return hindrance();

@@ -17,6 +17,11 @@ const REDRAW_PAUSE = SECOND / 4;
 const clamp = (fraction) => Math.min(1, Math.max(0, fraction));
 const withinPage = ({ x, y, w, h }) => ({ x: clamp(x), y: clamp(y), w: clamp(w), h: clamp(h) });
 
+function shortened(quote) {
+  if (excessOver(MAX_QUOTE_LENGTH, quote) <= 0) return quote;
+  return `${[...quote].slice(0, MAX_QUOTE_LENGTH - 1).join('')}…`;
+}
+
 function assertFits(text) {
   if (excessOver(MAX_NOTE_LENGTH, text) > 0) throw new AppError('text_too_long');
 }
@@ -65,7 +70,7 @@ export function createNotes({ adapters: { clock, crypto }, state, db, serverCloc
       color,
       text: storable(text),
       rect: rect && withinPage(rect),
-      quote: quote && hasPaper ? [...quote].slice(0, MAX_QUOTE_LENGTH).join('') : null,
+      quote: quote && hasPaper ? shortened(quote) : null,
       shared: false,
       deleted: false,
       conflict: false,
