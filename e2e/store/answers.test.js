@@ -227,6 +227,12 @@ describe('exactly one answer stands', () => {
 });
 
 describe('the tablet itself refuses an answer', () => {
+  async function passDeadlineAndSetClockBack(tablet) {
+    await passDeadline();
+    await syncFully(tablet);
+    tablet.adapters.clock.setWrongBy(-7 * DAY);
+  }
+
   async function replaceMapWithoutItsFile(tablet) {
     await council.publish(NEW_MAP);
     await council.setFaults([{ path: '/map/file', fault: 'corrupt' }]);
@@ -239,6 +245,7 @@ describe('the tablet itself refuses an answer', () => {
       'deadline_passed',
       (tablet) => passDeadline().then(tablet.services.sync.run),
     ],
+    ['after the deadline, with the clock set back', 'deadline_passed', passDeadlineAndSetClockBack],
     ['while only the old version is here', 'document_missing', replaceMapWithoutItsFile],
     [
       'to a version that was replaced while it was being confirmed',

@@ -197,6 +197,19 @@ describe('a download that goes wrong', () => {
     expect(signal.aborted).toBe(true);
   });
 
+  test('by growing beyond its published size is broken off', async () => {
+    const tablet = await syncedTablet(council);
+    const line = holdTransfers(tablet);
+    await council.publish(EXTRA);
+    await tablet.services.sync.run();
+    await until(() => line.started.length > 0);
+    const [{ onProgress, signal }] = line.requests;
+
+    onProgress((await paperOf(tablet, 'extra')).sizeBytes + 1);
+
+    expect(signal.aborted).toBe(true);
+  });
+
   test('keeps no stored paper closed at a launch on a full disk', async () => {
     const tablet = await tabletAfter([{ path: EXTRA_FILE, fault: 'corrupt' }]);
     await useUpRetries(tablet);

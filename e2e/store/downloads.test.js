@@ -13,7 +13,7 @@ import {
   syncFully,
   VOTE_TASK,
 } from '@margenda/dev/testing/town.js';
-import { DAY } from '@margenda/mobile/src/config/time.js';
+import { DAY, HOUR } from '@margenda/mobile/src/config/time.js';
 import {
   filesAskedOf,
   hasSearchText,
@@ -50,6 +50,16 @@ describe('papers are fetched', () => {
       tasks: [{ ...VOTE_TASK, id: 'extra', documentId: 'to-sign' }],
     });
     expect(order).toEqual(['nearest', 'to-sign', 'soon', 'far', 'recent', 'long-ago']);
+  });
+
+  test('for a meeting that is under way before the next one', async () => {
+    const noon = new Date(inDays(1)).setHours(12);
+    await council.setTime(noon);
+    const start = new Date(noon - HOUR).toISOString();
+    const order = await orderOf(await syncedTablet(council), {
+      meetings: [meetingIn(3, 'coming'), meetingIn(1, 'running', { start })],
+    });
+    expect(order).toEqual(['running', 'coming']);
   });
 
   test('for selected bodies first, and for the others afterwards', async () => {
@@ -172,6 +182,20 @@ describe('when a paper is replaced under the same id', () => {
 
     expect(await paperOf(tablet, 'map')).toMatchObject({ isReady: 0, isOutdated: 1 });
     expect(await openedChecksum(tablet, 'map')).toBe(old.checksum);
+  });
+
+  test('a stored one is brought up to date even beyond the future window', async () => {
+    await council.publish({ meetings: [meetingIn(200, 'far')] });
+    const tablet = await syncedTablet(council);
+    await tablet.services.downloads.request('far');
+    await settle(tablet);
+    await tablet.restart();
+    const documents = [paper('far', { pages: ['Corrected'] })];
+    await council.publish({ meetings: [meetingIn(200, 'far', { documents })] });
+
+    await syncFully(tablet);
+
+    expect(await paperOf(tablet, 'far')).toMatchObject({ isReady: 1 });
   });
 
   test('the new one opens under another address and counts as replaced, and the old one is gone', async () => {

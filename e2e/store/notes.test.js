@@ -9,7 +9,7 @@ import {
   writeNote,
 } from '@margenda/dev/testing/inspectTablet.js';
 import { syncedTablet, syncFully } from '@margenda/dev/testing/town.js';
-import { SECOND } from '@margenda/mobile/src/config/time.js';
+import { DAY, SECOND } from '@margenda/mobile/src/config/time.js';
 import { pathsAskedOf, setUpCouncil, whileInFlight, withdrawn, withMember } from './support.js';
 
 const council = setUpCouncil();
@@ -248,6 +248,20 @@ describe('a shared note', () => {
     await syncFully(ben);
 
     expect(await idsIn(ben, 'notes')).toEqual([]);
+  });
+
+  test('can be un-shared though the clock was a year ahead when it was shared', async () => {
+    const anna = await syncedTablet(council);
+    const id = await writeNote(anna, 'map', 'For the group');
+    anna.adapters.clock.setWrongBy(365 * DAY);
+    await anna.services.notes.setShared(id, true);
+    await anna.services.uploads.send();
+    await syncFully(anna);
+
+    await anna.services.notes.setShared(id, false);
+    await syncFully(anna);
+
+    expect(await idsIn(await syncedTablet(council, 'ben'), 'notes')).toEqual([]);
   });
 
   test('on a non-public paper never reaches a colleague outside that body', async () => {

@@ -10,7 +10,7 @@ import { startDevice } from './random/device.js';
 import { createLedger } from './random/ledger.js';
 import { anyStep, WARM_START } from './random/steps.js';
 
-const RUNS = Number(process.env.STORE_RUNS ?? 12);
+const RUNS = Number(process.env.STORE_RUNS ?? 40);
 const SEED = Number(process.env.STORE_SEED ?? 1);
 // So that even this small council takes several pages.
 const RECORDS_PER_PAGE = 8;

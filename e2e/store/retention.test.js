@@ -13,6 +13,7 @@ import {
   hasSearchText,
   longMeeting,
   meetingIn,
+  paper,
   setUpCouncil,
   signedInTablet,
   whileInFlight,
@@ -37,6 +38,8 @@ async function tabletWithSyncedNote() {
 
 describe('a shorter retention', () => {
   test('says beforehand how many meetings and bytes will go', async () => {
+    const staying = { id: 'rules', title: 'Rules', publishedAt: inDays(-900) };
+    await council.publish({ news: [{ ...staying, documents: [paper('rules')] }] });
     const tablet = await syncedTablet(council);
     const { sizeBytes } = await paperOf(tablet, 'old');
     expect(await tablet.services.retention.preview(3)).toEqual({
@@ -133,6 +136,19 @@ describe('a shorter retention', () => {
       documentTitle: 'Paper old',
       syncState: 'synced',
     });
+  });
+
+  test('leaves no title of a non-public paper on an unsent note', async () => {
+    const documents = [paper('old', { isPublic: false })];
+    await council.publish({ meetings: [meetingIn(-200, 'old', { documents })] });
+    const tablet = await syncedTablet(council);
+    tablet.goOffline();
+    const noteId = await writeNote(tablet, 'old', 'Not sent yet');
+
+    await keep(tablet, 3);
+
+    expect(await paperOf(tablet, 'old')).toBeUndefined();
+    expect(await rowOf(tablet, 'notes', noteId)).toMatchObject({ documentTitle: null });
   });
 });
 

@@ -20,6 +20,7 @@ import {
   hasSearchText,
   longMeeting,
   meetingIn,
+  paper,
   setUpCouncil,
   withMap,
 } from './support.js';
@@ -135,6 +136,18 @@ describe('a stored paper', () => {
     expect(await filesAskedOf(council)).toEqual([]);
   });
 
+  test('is encrypted once a non-public paper has the same file', async () => {
+    await council.publish({ meetings: [meetingIn(2, 'open')] });
+    const tablet = await syncedTablet(council);
+    const documents = [paper('open', { id: 'twin', isPublic: false })];
+    await council.publish({ meetings: [meetingIn(3, 'closed', { documents })] });
+
+    await syncFully(tablet);
+
+    expect(plainCopiesOf(tablet, (await paperOf(tablet, 'twin')).checksum)).toEqual([]);
+    await expectEveryPaperToOpen(tablet);
+  });
+
   test('that becomes non-public is encrypted even if the rest of that sync fails', async () => {
     const tablet = await syncedTablet(council);
     const { checksum } = await paperOf(tablet, 'map');
@@ -225,6 +238,27 @@ describe('a stored paper', () => {
 
     await expectEveryPaperToOpen(tablet);
   });
+});
+
+test('signing out while a paper is being stored leaves nothing behind', async () => {
+  const tablet = await syncedTablet(council);
+  await council.publish({ meetings: [meetingIn(2, 'extra')] });
+  const { searchIndex, session } = tablet.services;
+  const { addFile } = searchIndex;
+  let signingOut;
+  searchIndex.addFile = async (...file) => {
+    signingOut = session.signOut();
+    // A long paper takes many transactions.
+    for (let step = 0; step < 50; step += 1) await addFile(...file);
+  };
+  const problems = [];
+  tablet.state.problem.subscribe(({ message }) => problems.push(message));
+
+  await syncFully(tablet);
+  await signingOut;
+
+  expect(filesOn(tablet, '.')).toEqual([]);
+  expect(problems).toEqual([]);
 });
 
 test('a stray file is removed', async () => {

@@ -141,6 +141,13 @@ describe('when the server fails', () => {
     };
   }
 
+  test('by giving the same page again and again, as a cache might, the sync ends', async () => {
+    const tablet = await syncedTablet(council);
+    const fault = await pageWith(() => ({ hasMore: true, removed: [] }));
+    await council.setFaults([{ path: '/sync', fault, times: 5 }]);
+    expect(await tablet.services.sync.run()).toBe('unreachable');
+  });
+
   test.each([
     ['a hotspot’s login page', () => 'portal'],
     ['half an answer', () => 'cutShort'],

@@ -1,5 +1,5 @@
 import { MOBILE_DATA } from '@margenda/dev/stand-ins/network.js';
-import { paperOf, settle, until } from '@margenda/dev/testing/inspectTablet.js';
+import { paperOf, settle, until, writeNote } from '@margenda/dev/testing/inspectTablet.js';
 import { syncedTablet } from '@margenda/dev/testing/town.js';
 import { MINUTE } from '@margenda/mobile/src/config/time.js';
 import { leaveAndReturn, meetingIn, pathsAskedOf, setUpCouncil, whileInFlight } from './support.js';
@@ -77,6 +77,7 @@ describe('with Wi-Fi only', () => {
 
   test('nothing is sent or fetched on mobile data', async () => {
     const tablet = await heldTablet();
+    await writeNote(tablet, 'map', 'Waits for Wi-Fi');
     expect(await tablet.services.sync.run()).toBe('heldForWifi');
     expect(await pathsAskedOf(council)).toEqual([]);
   });
