@@ -12,6 +12,7 @@ export const COLORS = {
   textFaint: '#64748B',
   onStrong: '#FFFFFF',
   match: '#FEF08A',
+  clear: 'transparent',
   scrim: 'rgba(15, 23, 42, 0.45)',
 };
 
@@ -51,6 +52,9 @@ export const TYPE = {
     color: COLORS.textSoft,
   },
 };
+
+// Larger text in what is always in view would leave too little room for the content.
+export const MAX_BAR_TEXT_SCALE = 1.4;
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
 export const RADIUS = { small: 8, control: 12, card: 16, round: 999 };

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { ACCENTS, RADIUS, SPACE } from '../../theme/index.js';
 import { AppText } from './AppText.js';
-import { Icon } from './Icon.js';
+import { TextIcon } from './TextIcon.js';
 
 export function Badge({ label, icon, accent = 'slate' }) {
   const { wash, ink } = ACCENTS[accent];
   return (
     <View style={[styles.badge, { backgroundColor: wash }]}>
-      {icon ? <Icon name={icon} size={15} color={ink} /> : null}
+      {icon ? <TextIcon name={icon} size={15} color={ink} /> : null}
       <AppText variant="label" color={ink}>
         {label}
       </AppText>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ACCENTS, RADIUS, SPACE } from '../../theme/index.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
-import { Icon } from './Icon.js';
+import { TextIcon } from './TextIcon.js';
 import { Wrap } from './Wrap.js';
 
 const TONES = {
@@ -18,7 +18,7 @@ export function Banner({ tone = 'info', title, message, action }) {
   return (
     <Wrap style={[styles.banner, { backgroundColor: accent.wash, borderColor: accent.strong }]}>
       <View style={styles.message} role="alert" aria-live="polite" accessible>
-        <Icon name={icon} color={accent.strong} />
+        <TextIcon name={icon} color={accent.strong} />
         <View style={styles.texts}>
           {title ? (
             <AppText variant="strong" color={accent.ink}>

@@ -1,7 +1,7 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { ACCENTS, COLORS, OPACITY, RADIUS, SIZES, SPACE } from '../../theme/index.js';
 import { AppText } from './AppText.js';
-import { Icon } from './Icon.js';
+import { TextIcon } from './TextIcon.js';
 
 const KINDS = {
   primary: { ground: ACCENTS.blue.strong, edge: ACCENTS.blue.strong, ink: COLORS.onStrong },
@@ -37,7 +37,7 @@ export function Button({
       ]}
     >
       {isBusy ? <ActivityIndicator color={ink} aria-hidden /> : null}
-      {icon && !isBusy ? <Icon name={icon} size={20} color={ink} /> : null}
+      {icon && !isBusy ? <TextIcon name={icon} size={20} color={ink} /> : null}
       <AppText variant="strong" color={ink} style={styles.label}>
         {label}
       </AppText>

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { ACCENTS, COLORS, OPACITY, RADIUS, SIZES, SPACE } from '../../theme/index.js';
 import { AppText } from './AppText.js';
-import { Icon } from './Icon.js';
+import { TextIcon } from './TextIcon.js';
 
 /** One of a few choices shown side by side. */
 export function Chip({ label, isSelected, onPress, role = 'radio' }) {
@@ -18,7 +18,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio' }) {
         pressed && styles.pressed,
       ]}
     >
-      {isSelected ? <Icon name="checkmark" size={18} color={ink} /> : null}
+      {isSelected ? <TextIcon name="checkmark" size={18} color={ink} /> : null}
       <AppText variant="strong" color={ink}>
         {label}
       </AppText>
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
     borderRadius: RADIUS.round,
     borderWidth: 1,
     borderColor: COLORS.border,

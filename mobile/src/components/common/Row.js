@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout.js';
 import { COLORS, SPACE } from '../../theme/index.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -8,10 +9,12 @@ import { Icon } from './Icon.js';
  * With `onPress` it is a button that ends in a chevron; other props go to that button.
  */
 export function Row({ leading, title, detail, trailing, children, onPress, ...buttonProps }) {
+  const { isCramped } = useLayout();
   const content = (
     <>
-      {leading}
+      {isCramped ? null : leading}
       <View style={styles.texts}>
+        {isCramped && leading ? <View style={styles.above}>{leading}</View> : null}
         <AppText variant="strong">{title}</AppText>
         {detail ? <AppText variant="detail">{detail}</AppText> : null}
         {children}
@@ -44,5 +47,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.m,
   },
   texts: { flex: 1, gap: SPACE.xs },
+  above: { alignItems: 'flex-start' },
   pressed: { backgroundColor: COLORS.pressed },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
-import { SPACE } from '../../theme/index.js';
+import { COLORS, SPACE } from '../../theme/index.js';
 import { Button } from './Button.js';
 
 const ROOM_BESIDE = 600;
@@ -22,7 +22,7 @@ export function RowWithButton({ button, children }) {
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
-  row: { flex: 1 },
-  beside: { marginRight: SPACE.l },
+  row: { flex: 1, borderRightWidth: 1, borderRightColor: COLORS.border },
+  beside: { marginHorizontal: SPACE.m },
   beneath: { margin: SPACE.l, marginTop: 0 },
 });

@@ -6,12 +6,14 @@ import { useSelector } from 'react-redux';
 import { ROUTES } from '../../config/routes.js';
 import { SECTIONS } from '../../config/sections.js';
 import { useCurrentSection } from '../../hooks/useCurrentSection.js';
-import { ACCENTS, COLORS, RADIUS, SIZES, SPACE } from '../../theme/index.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { ACCENTS, COLORS, MAX_BAR_TEXT_SCALE, RADIUS, SIZES, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
-import { Icon } from '../common/Icon.js';
+import { TextIcon } from '../common/TextIcon.js';
 
 function MenuEntry({ section, isCurrent, onPress }) {
   const { t } = useTranslation();
+  const { isCramped } = useLayout();
   const { icon, accent } = SECTIONS[section];
   const { strong, wash, ink } = ACCENTS[accent];
   return (
@@ -25,8 +27,12 @@ function MenuEntry({ section, isCurrent, onPress }) {
         pressed && styles.pressed,
       ]}
     >
-      <Icon name={isCurrent ? icon : `${icon}-outline`} color={strong} />
-      <AppText variant={isCurrent ? 'strong' : 'body'} color={isCurrent ? ink : COLORS.text}>
+      <TextIcon name={isCurrent ? icon : `${icon}-outline`} color={strong} />
+      <AppText
+        variant={isCurrent ? 'strong' : 'body'}
+        color={isCurrent ? ink : COLORS.text}
+        maxFontSizeMultiplier={isCramped ? MAX_BAR_TEXT_SCALE : undefined}
+      >
         {t(`common.sections.${section}`)}
       </AppText>
     </Pressable>
@@ -75,6 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.m,
     paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
     borderRadius: RADIUS.control,
   },
   pressed: { backgroundColor: COLORS.pressed },

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECTIONS } from '../../config/sections.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { COLORS, SIZES, SPACE } from '../../theme/index.js';
+import { COLORS, MAX_BAR_TEXT_SCALE, SIZES, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
 import { IconSquare } from '../common/IconSquare.js';
@@ -38,7 +38,7 @@ export function Screen({ section, title, actions, children }) {
             variant="title"
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
             style={styles.title}
           >
             {title ?? t(`common.sections.${section}`)}

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { COLORS, SPACE } from '../../theme/index.js';
-
-// Larger text in the bars would leave too little room for the page.
-export const MAX_BAR_TEXT_SCALE = 1.4;
+import { IconButton } from '../common/IconButton.js';
 
 /** A white bar along the window's `edge`, top or bottom. */
 export function Bar({ edge, children }) {
@@ -17,6 +15,10 @@ export function Bar({ edge, children }) {
 export const BarRow = ({ style, children }) => <View style={[styles.row, style]}>{children}</View>;
 
 export const BarDivider = () => <View style={styles.divider} />;
+
+export function BarButtons({ tools, ...look }) {
+  return tools.filter(Boolean).map((tool) => <IconButton key={tool.label} {...look} {...tool} />);
+}
 
 const styles = StyleSheet.create({
   bar: {

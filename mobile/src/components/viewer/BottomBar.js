@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
-import { Bar, BarRow } from './Bar.js';
+import { IconButton } from '../common/IconButton.js';
+import { Bar, BarButtons, BarRow } from './Bar.js';
 import { PageNumber } from './PageNumber.js';
-import { ToolButton, ToolButtons } from './ToolButton.js';
 
 // A constant width keeps the arrows under the finger while the number between them grows.
 const PAGING_WIDTH = 290;
@@ -13,9 +13,9 @@ function Paging({ reader, tools }) {
   const { textScale } = useLayout();
   return (
     <BarRow style={[styles.paging, { width: PAGING_WIDTH * textScale }]}>
-      <ToolButton {...tools.previous} />
+      <IconButton {...tools.previous} />
       <PageNumber reader={reader} />
-      <ToolButton {...tools.next} />
+      <IconButton {...tools.next} />
     </BarRow>
   );
 }
@@ -36,13 +36,13 @@ function CompactBar({ reader, tools }) {
     <Bar edge="bottom">
       {showsMore ? (
         <BarRow style={styles.more}>
-          <ToolButtons tools={more} hasCaption style={styles.third} />
+          <BarButtons tools={more} hasCaption style={styles.third} />
         </BarRow>
       ) : null}
       <BarRow style={styles.spread}>
-        <ToolButton {...tools.contents} />
+        <IconButton {...tools.contents} />
         <Paging reader={reader} tools={tools} />
-        <ToolButton
+        <IconButton
           icon="ellipsis-horizontal"
           label={t('viewer.moreTools')}
           isSelected={showsMore}
@@ -59,12 +59,12 @@ export function BottomBar({ reader, tools }) {
     <Bar edge="bottom">
       <BarRow style={styles.spread}>
         <BarRow>
-          <ToolButtons tools={[tools.thumbnails, tools.contents]} hasCaption={tools.hasCaptions} />
+          <BarButtons tools={[tools.thumbnails, tools.contents]} hasCaption={tools.hasCaptions} />
         </BarRow>
         <Paging reader={reader} tools={tools} />
         <BarRow>
-          <ToolButtons tools={tools.zooming} />
-          <ToolButtons tools={tools.fitting} hasCaption={tools.hasCaptions} />
+          <BarButtons tools={tools.zooming} />
+          <BarButtons tools={tools.fitting} hasCaption={tools.hasCaptions} />
         </BarRow>
       </BarRow>
     </Bar>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePaperFate } from '../../hooks/viewer/usePaperFate.js';
-import { COLORS, RADIUS, SIZES, SPACE } from '../../theme/index.js';
+import { COLORS, MAX_BAR_TEXT_SCALE, RADIUS, SIZES, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { Banner } from '../common/Banner.js';
 import { Button } from '../common/Button.js';
@@ -9,7 +9,6 @@ import { ErrorBanner } from '../common/ErrorBanner.js';
 import { IconButton } from '../common/IconButton.js';
 import { Wrap } from '../common/Wrap.js';
 import { ColorChoice } from '../notes/ColorChoice.js';
-import { MAX_BAR_TEXT_SCALE } from './Bar.js';
 import { PaperWarnings } from './PaperWarnings.js';
 
 function ToolHint({ noteTaking: { tool, setTool, color, setColor } }) {

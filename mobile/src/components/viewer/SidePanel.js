@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { COLORS, SPACE } from '../../theme/index.js';
+import { COLORS, MAX_BAR_TEXT_SCALE, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { Button } from '../common/Button.js';
 import { IconButton } from '../common/IconButton.js';
 import { NoteEditor } from '../notes/NoteEditor.js';
 import { NotesPanel } from '../notes/NotesPanel.js';
 import { SearchPanel } from '../search/SearchPanel.js';
-import { MAX_BAR_TEXT_SCALE } from './Bar.js';
 import { Contents } from './Contents.js';
 
 function PanelContent({ scope, frame, reader, noteTaking, wayfinding: { follow } }) {

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../theme/index.js';
+import { MAX_BAR_TEXT_SCALE, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { IconButton } from '../common/IconButton.js';
-import { Bar, BarDivider, BarRow, MAX_BAR_TEXT_SCALE } from './Bar.js';
+import { Bar, BarButtons, BarDivider, BarRow } from './Bar.js';
 import { headingOf } from './headingOf.js';
 import { PaperWarnings } from './PaperWarnings.js';
-import { ToolButtons } from './ToolButton.js';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_TEXT_SCALE };
 
@@ -31,11 +30,11 @@ export function TopBar({ paper, tools, onBack }) {
         {tools.hasRoomForWarnings ? <PaperWarnings paper={paper} /> : null}
         {tools.isCompact ? null : (
           <>
-            <ToolButtons tools={tools.marking} hasCaption={tools.hasCaptions} />
+            <BarButtons tools={tools.marking} hasCaption={tools.hasCaptions} />
             <BarDivider />
           </>
         )}
-        <ToolButtons tools={[tools.search, tools.notes]} hasCaption={tools.hasCaptions} />
+        <BarButtons tools={[tools.search, tools.notes]} hasCaption={tools.hasCaptions} />
       </BarRow>
     </Bar>
   );

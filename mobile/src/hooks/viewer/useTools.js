@@ -8,7 +8,7 @@ const WIDTH_FOR_ALL_TOOLS = 680;
 const WIDTH_FOR_CAPTIONS = 800;
 const WIDTH_FOR_WARNINGS = 1000;
 
-/** How much room the bars have, and each of their buttons as props for a ToolButton. */
+/** How much room the bars have, and each of their buttons as props for an IconButton. */
 export function useTools({ scope, frame, reader, noteTaking, wayfinding, rotation }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
