@@ -12,7 +12,7 @@ export async function readAgenda(sql, meetingId) {
   if (!meeting) return null;
 
   const items = await sql.all(
-    `SELECT items.id, number, items.title, isPublic, reference
+    `SELECT items.id, number, items.title, isPublic, reference, draftId, decisionText IS NOT NULL AS isDecided
      FROM items LEFT JOIN drafts ON drafts.id = draftId WHERE meetingId = ? ORDER BY position`,
     [meetingId],
   );

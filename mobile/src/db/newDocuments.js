@@ -1,5 +1,6 @@
 import { MEETINGS_WITH_BODIES, PASSES_FILTER } from './meetingLists.js';
 import { PAPER } from './paperLists.js';
+import { withItems } from './places.js';
 
 // Each unseen paper once. Of the meetings that hold it, it goes under one that is listed, and among
 // those under the next one. Those of news have no meeting. ?1 is today, ?2 the window's end.
@@ -23,11 +24,11 @@ export function countNewDocuments(sql, { today, to }) {
 
 export async function listNewDocuments(sql, { today, to }) {
   const papers = await sql.all(
-    `SELECT ${PAPER}, meetings.id AS meetingId, meetings.title AS meetingTitle, meetings.start
+    `SELECT ${PAPER}, papers.id AS documentId, meetings.id AS meetingId, meetings.title AS meetingTitle, meetings.start
      FROM ${UNSEEN} AND ${PASSES_FILTER}
      ORDER BY meetings.start < ?1 NULLS LAST, abs(julianday(meetings.start) - julianday(?1)), papers.title`,
     [today, to],
   );
   const { hiddenCount } = await countNewDocuments(sql, { today, to });
-  return { papers, hiddenCount };
+  return { papers: await withItems(sql, papers), hiddenCount };
 }

@@ -1,4 +1,4 @@
-import { newestPlaceOf } from './places.js';
+import { newestPlaceOf, withItems } from './places.js';
 import { documentsIn } from './reading.js';
 
 // A note belongs on the version that can be read here or, while there is none, on the published one.
@@ -33,5 +33,5 @@ export async function readOwnNotes(sql) {
     WHERE isOwn AND NOT deleted AND (documents.id IS NOT NULL OR text <> '' OR syncState = 'refused')
     ORDER BY notes.updatedAt DESC`,
   );
-  return rows.map(withRect);
+  return withItems(sql, rows.map(withRect));
 }

@@ -1,3 +1,5 @@
+import { newestPlaceOf, withItems } from './places.js';
+
 const NOTE_COUNT =
   '(SELECT count(*) FROM notes WHERE notes.documentId = papers.id AND NOT deleted)';
 
@@ -18,8 +20,11 @@ export function listPapersOf(sql, ownerType, ownerId) {
   );
 }
 
-export function listFailedPapers(sql) {
-  return sql.all(
-    `SELECT ${PAPER} FROM papers WHERE checksum IN (SELECT checksum FROM files WHERE state = 'failed')`,
+export async function listFailedPapers(sql) {
+  const papers = await sql.all(
+    `SELECT ${PAPER}, papers.id AS documentId, meetings.id AS meetingId, meetings.title AS meetingTitle
+     FROM papers LEFT JOIN meetings ON meetings.id = ${newestPlaceOf('meetingId', 'papers.id')}
+     WHERE checksum IN (SELECT checksum FROM files WHERE state = 'failed') ORDER BY meetings.start DESC`,
   );
+  return withItems(sql, papers);
 }

@@ -39,7 +39,7 @@ function trigramQuery(spelling) {
 
 export function findItems(sql, search) {
   return sql.all(
-    `SELECT items.id AS itemId, items.number, items.isPublic, ${MEETING}, meetings.start AS date,
+    `SELECT items.id AS itemId, items.number AS itemNumber, items.isPublic, ${MEETING}, meetings.start AS date,
        concat_ws(' · ', items.title, drafts.reference, nullif(drafts.title, items.title), items.decisionText) AS text
      FROM items
      JOIN meetings ON meetings.id = items.meetingId

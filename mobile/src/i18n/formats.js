@@ -4,6 +4,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { enUS } from 'date-fns/locale/en-US';
 import { parseISO } from 'date-fns/parseISO';
 
+const NO_BREAK_SPACE = '\u00A0';
 const BYTE_UNITS = [
   { size: 1e9, name: 'GB', decimals: 1 },
   { size: 1e6, name: 'MB', decimals: 1 },
@@ -36,7 +37,7 @@ export function createFormats(language) {
       const figure = (count / unit.size).toLocaleString(locale.code, {
         maximumFractionDigits: unit.decimals,
       });
-      return `${figure} ${unit.name}`;
+      return `${figure}${NO_BREAK_SPACE}${unit.name}`;
     },
   };
 }

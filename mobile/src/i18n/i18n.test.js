@@ -54,5 +54,5 @@ test('a title that looks like a placeholder stays text', () => {
 });
 
 test('sizes are written as the language writes numbers', () => {
-  expect(createFormats('de-DE').bytes(12_340_000)).toBe('12,3 MB');
+  expect(createFormats('de-DE').bytes(12_340_000)).toBe('12,3\u00A0MB');
 });

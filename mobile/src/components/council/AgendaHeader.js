@@ -3,8 +3,9 @@ import { useSelector } from 'react-redux';
 import { useFormats } from '../../hooks/useFormats.js';
 import { AppText } from '../common/AppText.js';
 import { Card } from '../common/Card.js';
-import { Fact } from '../common/Fact.js';
+import { Fact, Facts } from '../common/Fact.js';
 import { Wrap } from '../common/Wrap.js';
+import { bodyNameOf } from './bodyNameOf.js';
 import { Readiness } from './Readiness.js';
 
 export function AgendaHeader({ meeting }) {
@@ -18,9 +19,11 @@ export function AgendaHeader({ meeting }) {
       <AppText variant="title" role="heading">
         {meeting.title}
       </AppText>
-      <Fact icon="time-outline" text={`${formats.longDate(meeting.start)}, ${times}`} />
-      <Fact icon="location-outline" text={meeting.location} />
-      <Fact icon="people-outline" text={meeting.bodyName} />
+      <Facts>
+        <Fact icon="time-outline" text={`${formats.longDate(meeting.start)}, ${times}`} />
+        <Fact icon="location-outline" text={meeting.location} />
+        <Fact icon="people-outline" text={bodyNameOf(meeting)} />
+      </Facts>
       <Wrap>
         <Readiness meeting={meeting} />
         {lastSyncedAt ? (

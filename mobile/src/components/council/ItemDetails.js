@@ -8,15 +8,17 @@ import { EmptyState } from '../common/EmptyState.js';
 import { Group } from '../common/Group.js';
 import { Heading } from '../common/Heading.js';
 import { Row } from '../common/Row.js';
+import { Wrap } from '../common/Wrap.js';
 import { ItemPublicity } from './ItemPublicity.js';
 import { PaperGroup } from './PaperGroup.js';
 import { PaperRow } from './PaperRow.js';
 
-function Draft({ draft, among }) {
+function Draft({ draft, itemTitle, among }) {
   const { t } = useTranslation();
+  const needsTitle = draft.title !== itemTitle || draft.papers.length === 0;
   return (
     <Group title={t('council.kinds.draft')}>
-      <Row title={draft.title} detail={draft.reference} />
+      {needsTitle ? <Row title={draft.title} /> : null}
       {draft.papers.map((paper) => (
         <PaperRow key={paper.id} paper={paper} among={among} />
       ))}
@@ -68,9 +70,14 @@ export function ItemDetails({ item }) {
         <AppText variant="detail">
           {joinDetails(item.meetingTitle, formats.date(item.start))}
         </AppText>
-        <ItemPublicity item={item} />
+        <Wrap>
+          {item.draft?.reference ? (
+            <AppText variant="detail">{item.draft.reference}</AppText>
+          ) : null}
+          <ItemPublicity item={item} />
+        </Wrap>
       </Card>
-      {item.draft ? <Draft draft={item.draft} among={among} /> : null}
+      {item.draft ? <Draft draft={item.draft} itemTitle={item.title} among={among} /> : null}
       <PaperGroup title={t('council.itemPapers')} papers={item.papers} among={among} />
       <Deliberations steps={item.draft?.deliberations ?? []} />
       {item.decisionText ? <Decision text={item.decisionText} /> : null}

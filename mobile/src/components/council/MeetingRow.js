@@ -7,6 +7,7 @@ import { joinDetails } from '../../i18n/formats.js';
 import { AppText } from '../common/AppText.js';
 import { Row } from '../common/Row.js';
 import { Wrap } from '../common/Wrap.js';
+import { bodyNameOf } from './bodyNameOf.js';
 import { DateSquare } from './DateSquare.js';
 import { Readiness } from './Readiness.js';
 
@@ -15,7 +16,6 @@ export function MeetingRow({ meeting, today }) {
   const formats = useFormats();
   const isToday = isSameDay(meeting.start, today);
   const day = isToday ? t('council.today') : formats.weekday(meeting.start);
-  const bodyName = meeting.title.includes(meeting.bodyName) ? null : meeting.bodyName;
 
   return (
     <Row
@@ -25,7 +25,7 @@ export function MeetingRow({ meeting, today }) {
     >
       <Wrap>
         <AppText variant="detail">
-          {joinDetails(`${day}, ${formats.time(meeting.start)}`, bodyName)}
+          {joinDetails(`${day}, ${formats.time(meeting.start)}`, bodyNameOf(meeting))}
         </AppText>
         <Readiness meeting={meeting} />
       </Wrap>

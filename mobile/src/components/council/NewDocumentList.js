@@ -11,6 +11,7 @@ import { ColumnSections } from '../common/Column.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { ErrorBanner } from '../common/ErrorBanner.js';
 import { Wrap } from '../common/Wrap.js';
+import { headingOf } from '../viewer/headingOf.js';
 import { FilterNotice } from './FilterNotice.js';
 import { PaperRow } from './PaperRow.js';
 
@@ -32,7 +33,7 @@ export function NewDocumentList({ papers, hiddenCount }) {
     title: meetingId
       ? joinDetails(formats.date(data[0].start), data[0].meetingTitle)
       : t('council.newDocuments.withoutMeeting'),
-    data,
+    data: data.sort((a, b) => a.itemPosition - b.itemPosition),
   }));
 
   return (
@@ -40,7 +41,11 @@ export function NewDocumentList({ papers, hiddenCount }) {
       sections={sections}
       renderItem={({ item }) => (
         <Card>
-          <PaperRow paper={item} among={{ meetingId: item.meetingId }} />
+          <PaperRow
+            paper={item}
+            source={headingOf(t, item)}
+            among={{ meetingId: item.meetingId }}
+          />
         </Card>
       )}
       renderSectionFooter={({ section }) =>

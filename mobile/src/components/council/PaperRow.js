@@ -15,8 +15,11 @@ import { RowWithButton } from '../common/RowWithButton.js';
 import { Wrap } from '../common/Wrap.js';
 import { PaperBadges } from './PaperBadges.js';
 
-/** Opens a paper in the viewer. `among` names its meeting and item, or its news item. */
-export function PaperRow({ paper, among }) {
+/**
+ * Opens a paper in the viewer. `among` names its meeting and item, or its news item. `source`
+ * tells the member where it belongs, in a list that does not.
+ */
+export function PaperRow({ paper, among, source }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const { downloads } = useServices();
@@ -29,6 +32,7 @@ export function PaperRow({ paper, among }) {
       <Row
         leading={<Icon name="document-text-outline" size={28} color={COLORS.primary} />}
         title={paper.title}
+        detail={source}
         onPress={() => router.navigate(ROUTES.viewer({ ...among, documentId: paper.id }))}
       >
         <Wrap>

@@ -15,9 +15,9 @@ export function HomeGrid({ home, today }) {
   return (
     <ScrollView contentContainerStyle={[styles.stack, styles.page]}>
       <DownloadBanners />
-      <BiometricOffer />
       <View style={[styles.stack, hasTwoColumns && styles.columns]}>
         <View style={[styles.stack, hasTwoColumns && styles.wide]}>
+          <BiometricOffer />
           <NextMeetingsTile
             meetings={home.meetings}
             hiddenCount={home.hiddenMeetingCount}

@@ -76,7 +76,7 @@ export function SectionTiles({ home, style }) {
       <SectionTile
         section="decisions"
         figure={home.openDecisionCount}
-        detail={t('status.tiles.decisions')}
+        detail={t('council.decisions.stillOpen')}
       />
       <OnlineTile links={home.links} />
     </View>
@@ -91,5 +91,12 @@ const styles = StyleSheet.create({
     alignContent: 'stretch',
     gap: SPACE.m,
   },
-  tile: { flexGrow: 1, flexShrink: 1 },
+  // Low enough for five to fit an iPad's height together with the sync strip.
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'space-between',
+    paddingVertical: SPACE.m,
+    gap: SPACE.xs,
+  },
 });

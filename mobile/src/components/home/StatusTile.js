@@ -6,8 +6,7 @@ import { useUsedStorage } from '../../hooks/useUsedStorage.js';
 import { selectObstacle } from '../../store/selectors.js';
 import { SIZES, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
-import { Fact } from '../common/Fact.js';
-import { Wrap } from '../common/Wrap.js';
+import { Fact, Facts } from '../common/Fact.js';
 import { ProgressRing } from '../status/ProgressRing.js';
 import { Tile, TileHead } from './Tile.js';
 
@@ -48,7 +47,7 @@ export function StatusTile() {
         {...look}
         title={obstacle ? t(`status.obstacles.${obstacle}`) : t('status.online')}
       />
-      <Wrap style={styles.facts}>
+      <Facts>
         <Fact
           variant="detail"
           icon="time-outline"
@@ -69,12 +68,11 @@ export function StatusTile() {
           }
         />
         <DownloadProgress />
-      </Wrap>
+      </Facts>
     </Tile>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { columnGap: SPACE.l },
   progress: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
 });

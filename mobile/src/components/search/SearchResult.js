@@ -7,9 +7,10 @@ import { snippetOf } from '../../services/search/matches.js';
 import { COLORS, FONTS } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { Card } from '../common/Card.js';
-import { Icon } from '../common/Icon.js';
 import { NonPublicBadge } from '../common/NonPublicBadge.js';
 import { Row } from '../common/Row.js';
+import { TextIcon } from '../common/TextIcon.js';
+import { itemLabelOf } from '../viewer/headingOf.js';
 
 function Snippet({ text, terms }) {
   const parts = useMemo(() => snippetOf(text, terms), [text, terms]);
@@ -30,7 +31,7 @@ export function SearchResult({ result, terms, onOpen }) {
   const formats = useFormats();
   const where = joinDetails(
     result.authorName,
-    result.number && t('council.itemNumber', { number: result.number }),
+    itemLabelOf(t, result),
     result.page && result.documentTitle,
     result.page && t('search.page', { page: result.page }),
     result.meetingTitle,
@@ -40,7 +41,7 @@ export function SearchResult({ result, terms, onOpen }) {
   return (
     <Card>
       <Row
-        leading={<Icon name={iconOf(result)} />}
+        leading={<TextIcon name={iconOf(result)} />}
         title={<Snippet text={result.text} terms={terms} />}
         detail={where}
         trailing={null}

@@ -52,7 +52,12 @@ export function FirstSync() {
   return (
     <>
       <View style={styles.progress}>
-        <ProgressRing fraction={progress.progress} size={96} label={t('status.firstSync.title')} />
+        <ProgressRing
+          fraction={progress.progress}
+          size={96}
+          label={t('status.firstSync.title')}
+          showsPercent
+        />
         <AppText variant="strong" style={styles.text}>
           {counts}
         </AppText>

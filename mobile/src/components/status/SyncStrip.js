@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +6,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { ROUTES } from '../../config/routes.js';
 import { joinDetails } from '../../i18n/formats.js';
 import { selectObstacle } from '../../store/selectors.js';
-import { ACCENTS, COLORS, OPACITY, SIZES, SPACE } from '../../theme/index.js';
+import { ACCENTS, COLORS, MAX_BAR_TEXT_SCALE, OPACITY, SIZES, SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 
@@ -38,11 +38,12 @@ function lookOf(failures, waiting) {
 export function SyncStrip() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const isListOpen = usePathname() === ROUTES.waiting().pathname;
   const obstacle = useSelector(selectObstacle);
   const failures = useCountTexts(selectFailures);
   const waiting = useCountTexts(selectWaiting);
   const text = joinDetails(obstacle && t(`status.obstacles.${obstacle}`), ...failures, ...waiting);
-  if (!text) return <View style={[styles.clear, { height: bottom }]} />;
+  if (!text || isListOpen) return <View style={[styles.clear, { height: bottom }]} />;
 
   const { icon, accent } = lookOf(failures, waiting);
   return (
@@ -57,7 +58,7 @@ export function SyncStrip() {
         <AppText
           variant="strong"
           color={COLORS.onStrong}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
           style={styles.text}
         >
           {text}

@@ -5,13 +5,12 @@ import { useNow } from '../../hooks/useNow.js';
 import { useServices } from '../../hooks/useRuntime.js';
 import { selectObstacle } from '../../store/selectors.js';
 import { Banner } from '../common/Banner.js';
-import { Card } from '../common/Card.js';
 import { ColumnSections } from '../common/Column.js';
 import { EmptyState } from '../common/EmptyState.js';
 import { ErrorBanner } from '../common/ErrorBanner.js';
-import { PaperRow } from '../council/PaperRow.js';
 import { WifiHoldBanner } from '../settings/WifiHoldBanner.js';
 import { TaskCard } from '../workflows/TaskCard.js';
+import { FailedPaper, RetryAllButton } from './FailedPapers.js';
 import { ProblemBanner } from './ProblemBanner.js';
 import { WaitingNote } from './WaitingNote.js';
 
@@ -42,11 +41,7 @@ export function WaitingList({ waiting }) {
   const renderers = {
     answers: ({ item }) => <TaskCard task={item} now={now} />,
     notes: ({ item }) => <WaitingNote note={item} />,
-    papers: ({ item }) => (
-      <Card>
-        <PaperRow paper={item} />
-      </Card>
-    ),
+    papers: ({ item }) => <FailedPaper paper={item} />,
   };
   const sections = Object.entries(renderers)
     .map(([key, renderItem]) => ({
@@ -64,6 +59,7 @@ export function WaitingList({ waiting }) {
         <>
           <ProblemBanner />
           <Reason />
+          {waiting.papers.length > 1 ? <RetryAllButton /> : null}
         </>
       }
       ListEmptyComponent={

@@ -16,6 +16,17 @@ async function showFreshTablet(prepare) {
   return tablet;
 }
 
+async function showAfterDownloadsFailed(path) {
+  await council.setFaults([{ path, fault: 'corrupt' }]);
+  const tablet = await syncedTablet(council);
+  for (const minutes of [1, 1, 5]) {
+    tablet.adapters.clock.advance(minutes * MINUTE);
+    await tablet.services.downloads.whenIdle();
+  }
+  await council.setFaults([]);
+  showApp(tablet);
+}
+
 describe('First Sync', () => {
   test('can be cancelled and continued', async () => {
     await council.setFaults([{ path: '/sync', fault: 'hang' }]);
@@ -59,18 +70,34 @@ describe('the sync strip', () => {
   });
 
   test('leads to Retry for a download that has failed', async () => {
-    await council.setFaults([{ path: '/documents/map/file', fault: 'corrupt' }]);
-    const tablet = await syncedTablet(council);
-    for (const minutes of [1, 1, 5]) {
-      tablet.adapters.clock.advance(minutes * MINUTE);
-      await tablet.services.downloads.whenIdle();
-    }
-    await council.setFaults([]);
-    showApp(tablet);
+    await showAfterDownloadsFailed('/documents/map/file');
     await tap('1 download failed');
     await tap('Retry');
     await tap('Back');
     expect(await screen.findByText('Ready offline')).toBeVisible();
+  });
+
+  test('says which item and meeting a failed paper belongs to', async () => {
+    await showAfterDownloadsFailed('/documents/map/file');
+    await tap('1 download failed');
+    expect(await screen.findByText(`Item 1 · ${NEXT_MEETING.title}`)).toBeVisible();
+  });
+
+  test('leads to one button that retries every failed download', async () => {
+    await showAfterDownloadsFailed('/documents/(map|summons)/file');
+    await tap('2 downloads failed');
+    await tap('Retry all downloads');
+    await tap('Back');
+    expect(await screen.findByText('Ready offline')).toBeVisible();
+  });
+
+  test('makes way for the list that it opens', async () => {
+    const tablet = await syncedTablet(council);
+    tablet.goOffline();
+    showApp(tablet);
+    await tap('Offline');
+    await screen.findByText('Nothing to send');
+    expect(screen.queryByRole('button', { name: 'Offline' })).toBeNull();
   });
 
   test('shows a failure of background work', async () => {

@@ -1,7 +1,10 @@
-import { lacksComment, MAX_COMMENT_LENGTH, TASK_RESPONSES } from '@margenda/shared/tasks.js';
+import { TASK_RESPONSES } from '@margenda/shared/tasks.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTaskComment } from '../../hooks/useTaskComment.js';
+import { findCommentFault } from '../../services/uploads/answers.service.js';
+import { SPACE } from '../../theme/index.js';
 import { Banner } from '../common/Banner.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
@@ -9,12 +12,15 @@ import { Heading } from '../common/Heading.js';
 import { TextField } from '../common/TextField.js';
 import { Wrap } from '../common/Wrap.js';
 import { AnswerSheet } from './AnswerSheet.js';
-import { useTaskComment } from '../../hooks/useTaskComment.js';
 
-function faultOf(answer) {
-  if (lacksComment(answer)) return 'comment_required';
-  return answer.comment.length > MAX_COMMENT_LENGTH ? 'text_too_long' : null;
-}
+const ICONS = {
+  signed: 'pencil',
+  yes: 'checkmark',
+  no: 'close',
+  abstain: 'remove',
+  approved: 'checkmark',
+  objected: 'close',
+};
 
 export function AnswerForm({ task }) {
   const { t } = useTranslation();
@@ -26,8 +32,9 @@ export function AnswerForm({ task }) {
   // The answer names the version that is on the tablet now, not one that arrives before Confirm.
   function choose(response) {
     const chosen = { response, comment, documentChecksum: task.paper.checksum };
-    setFault(faultOf(chosen));
-    if (!faultOf(chosen)) setAnswer(chosen);
+    const found = findCommentFault(chosen);
+    setFault(found);
+    if (!found) setAnswer(chosen);
   }
 
   function changeComment(text) {
@@ -38,7 +45,7 @@ export function AnswerForm({ task }) {
   return (
     <>
       <Heading title={t('workflows.yourAnswer')} />
-      <Card isPadded>
+      <Card isPadded style={styles.spaced}>
         {hasPaper ? null : (
           <Banner
             tone="warning"
@@ -54,10 +61,11 @@ export function AnswerForm({ task }) {
             multiline
           />
         ) : null}
-        <Wrap>
+        <Wrap style={styles.spaced}>
           {TASK_RESPONSES[task.type].map((response) => (
             <Button
               key={response}
+              icon={ICONS[response]}
               label={t(`workflows.actions.${response}`)}
               disabled={!hasPaper}
               onPress={() => choose(response)}
@@ -72,5 +80,6 @@ export function AnswerForm({ task }) {
 }
 
 const styles = StyleSheet.create({
+  spaced: { gap: SPACE.l },
   action: { flexGrow: 1 },
 });

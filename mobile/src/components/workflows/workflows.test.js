@@ -77,6 +77,13 @@ test('the keyboard closes before it can hide the question about an objection', a
   expect(dismiss).toHaveBeenCalledTimes(1);
 });
 
+test('a member who approves after all is shown the comment that would go with it', async () => {
+  await showTask('approve');
+  await typeInto(COMMENT, 'Item 3 is nonsen');
+  await tap('Approve');
+  expect(await screen.findByText('Your comment is sent with it: “Item 3 is nonsen”')).toBeVisible();
+});
+
 test('a half-typed objection is still there after leaving the task', async () => {
   showApp(await syncedTablet(council), { location: '/workflows' });
   await tap(/Approve the minutes/);

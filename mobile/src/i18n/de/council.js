@@ -79,6 +79,7 @@ export default {
   },
   decisions: {
     open: 'Offen',
+    stillOpen: 'Noch offen',
     inProgress: 'In Bearbeitung',
     done: 'Erledigt',
     due: 'Fällig am {{date}}',

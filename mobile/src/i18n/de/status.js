@@ -11,6 +11,7 @@ export default {
   storageUsed: 'Belegter Speicher: {{size}}',
   downloads: 'Downloads',
   downloaded: '{{doneCount}} von {{totalCount}} geladen ({{doneSize}} von {{totalSize}})',
+  percent: '{{percent}} %',
   syncNow: 'Jetzt abgleichen',
   syncing: 'Abgleich läuft',
   understood: 'Verstanden',
@@ -21,7 +22,6 @@ export default {
     openWorkflows: 'Offene Aufgaben',
     workflows: 'Zu beantworten',
     news: 'Aus der Verwaltung',
-    decisions: 'Noch offen',
     noLinks: 'Keine angeboten',
   },
 
@@ -66,10 +66,11 @@ export default {
   },
 
   waiting: {
-    title: 'Noch zu senden',
-    answers: 'Antworten',
-    notes: 'Notizen',
+    title: 'Stand des Abgleichs',
+    answers: 'Vom Server nicht erfasste Antworten',
+    notes: 'Noch nicht gesendete Notizen',
     papers: 'Fehlgeschlagene Downloads',
+    retryAll: 'Alle Downloads erneut versuchen',
     offline:
       'Das Tablet ist offline. Sie können weiter lesen und schreiben; gesendet wird, sobald es verbunden ist.',
     unreachable:

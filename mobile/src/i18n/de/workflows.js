@@ -14,7 +14,7 @@ export default {
     pendingUpload: 'Noch zu senden',
     done: 'Erledigt',
     expired: 'Abgelaufen',
-    rejectedByServer: 'Abgelehnt',
+    rejectedByServer: 'Antwort nicht gezählt',
   },
   deadline: 'Frist: {{when}}',
   document: 'Dokument',
@@ -42,6 +42,7 @@ export default {
   confirm: {
     title: '{{action}}?',
     message: 'Ihre Antwort zu „{{title}}“ ist verbindlich und lässt sich nicht ändern.',
+    comment: 'Ihre Anmerkung wird mitgesendet: „{{comment}}“',
     button: 'Bestätigen',
   },
   answered: 'Ihre Antwort: {{answer}}',
@@ -49,7 +50,7 @@ export default {
     'Ihre Antwort zählt erst, wenn sie beim Server ankommt. Öffnen Sie Margenda vor Fristende mit einer Verbindung.',
   outcomes: {
     done: 'Der Server hat sie gespeichert.',
-    expired: 'Die Frist lief ab, bevor sie den Server erreichte; sie wurde nicht gezählt.',
+    expired: 'Die Antwort hat den Server nicht vor Fristende erreicht und wurde nicht gezählt.',
     unanswered: 'Die Frist ist abgelaufen. Diese Aufgabe lässt sich nicht mehr beantworten.',
     rejectedByServer: 'Der Server hat sie abgelehnt; sie wurde nicht gezählt. {{reason}}',
   },

@@ -7,7 +7,7 @@ export default {
   cancelled: 'Cancelled',
   noMeetings: {
     message: 'No meetings in the selected period',
-    hint: 'Settings decides how far back and ahead meetings are shown.',
+    hint: 'In Settings you choose how far back and ahead meetings are shown.',
   },
   filterHides: {
     meetings_one: 'Your meeting filter hides 1 meeting.',
@@ -79,6 +79,7 @@ export default {
   },
   decisions: {
     open: 'Open',
+    stillOpen: 'Still open',
     inProgress: 'In progress',
     done: 'Done',
     due: 'Due {{date}}',

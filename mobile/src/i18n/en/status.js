@@ -11,6 +11,7 @@ export default {
   storageUsed: 'Storage used: {{size}}',
   downloads: 'Downloads',
   downloaded: '{{doneCount}} of {{totalCount}} downloaded ({{doneSize}} of {{totalSize}})',
+  percent: '{{percent}}%',
   syncNow: 'Sync now',
   syncing: 'Syncing',
   understood: 'Understood',
@@ -21,7 +22,6 @@ export default {
     openWorkflows: 'Open Workflows',
     workflows: 'For you to answer',
     news: 'Notices and papers',
-    decisions: 'Still open',
     noLinks: 'None offered',
   },
 
@@ -66,17 +66,18 @@ export default {
   },
 
   waiting: {
-    title: 'Waiting to be sent',
-    answers: 'Answers',
-    notes: 'Notes',
+    title: 'Sync status',
+    answers: 'Answers that the server has not recorded',
+    notes: 'Notes not sent yet',
     papers: 'Failed downloads',
+    retryAll: 'Retry all downloads',
     offline:
       'The tablet is offline. You can go on reading and writing; your work is sent once it is connected.',
     unreachable:
       'The server does not answer. If this Wi-Fi has a login page, sign in there first. Your work is safe on this tablet.',
     deletedNote: 'A note that you deleted',
     refusedNote: 'The server refused this note, so it stays on this tablet only. {{reason}}',
-    none: 'Nothing is waiting',
+    none: 'Nothing to send',
     noneHint: 'All your notes and answers have reached the server.',
   },
 };

@@ -14,7 +14,7 @@ export default {
     pendingUpload: 'Pending',
     done: 'Done',
     expired: 'Expired',
-    rejectedByServer: 'Refused',
+    rejectedByServer: 'Answer refused',
   },
   deadline: 'Deadline: {{when}}',
   document: 'Document',
@@ -41,6 +41,7 @@ export default {
   confirm: {
     title: '{{action}}?',
     message: 'Your answer to “{{title}}” is binding and cannot be changed.',
+    comment: 'Your comment is sent with it: “{{comment}}”',
     button: 'Confirm',
   },
   answered: 'Your answer: {{answer}}',

@@ -1,3 +1,4 @@
+import { withItems } from '../../db/places.js';
 import { findDocuments, findItems, findNotes, findPages } from '../../db/search.js';
 import { foldShortTexts } from './searchIndex.service.js';
 import { readingsOf } from './terms.js';
@@ -24,7 +25,8 @@ async function findGroup(sql, name, { type, terms, meetingId, limit }) {
     found = found.concat(await find(sql, { terms, meetingId, limit: limit + 1 }));
   }
   found.sort((a, b) => Date.parse(b.date) - Date.parse(a.date));
-  return { name, results: found.slice(0, limit), hasMore: found.length > limit };
+  const results = await withItems(sql, found.slice(0, limit));
+  return { name, results, hasMore: found.length > limit };
 }
 
 /**
