@@ -73,6 +73,11 @@ describe('spelling', () => {
     expect(await find(tablet, 'Grünfläche')).toMatchObject([{ itemId: LAND_SALE_ITEM.id }]);
   });
 
+  test('a pasted string full of hyphens and amounts causes no error', async () => {
+    const query = `${'ab-'.repeat(60)}c1000%1.000€`;
+    expect(await find(await syncedTablet(council), query)).toEqual([]);
+  });
+
   test.each(['""', '**', '%%', '__', '((', '\\"', 'a', '😀'])(
     '%j finds nothing, without an error',
     async (query) => {

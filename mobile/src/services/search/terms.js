@@ -38,11 +38,11 @@ function withoutOneHyphen(word) {
 }
 
 function spellingsOf(word) {
-  const spellings = new Set([word, ...withoutOneHyphen(word)]);
+  const spellings = new Set([word]);
   for (const respell of RESPELLINGS) {
     for (const spelling of [...spellings]) spellings.add(respell(spelling));
   }
-  return [...spellings].map((spelling) => fold(spelling).trim());
+  return [...spellings, ...withoutOneHyphen(word)].map((spelling) => fold(spelling).trim());
 }
 
 /** Adds the spaces that tie a spelling to the start and the end of a word. */
