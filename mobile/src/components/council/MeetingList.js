@@ -55,7 +55,11 @@ export function MeetingList() {
           <FilterNotice what="meetings" count={result.data?.hiddenCount ?? 0} />
         </>
       }
-      ListEmptyComponent={<Loaded result={result}>{() => <NoMeetings />}</Loaded>}
+      ListEmptyComponent={
+        <Loaded result={result}>
+          {({ hiddenCount }) => (hiddenCount > 0 ? null : <NoMeetings />)}
+        </Loaded>
+      }
     />
   );
 }

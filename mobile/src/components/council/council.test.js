@@ -88,6 +88,12 @@ describe('Home', () => {
     expect(screen.queryByText(NEXT_MEETING.title)).toBeNull();
   });
 
+  test('does not blame the period when the filter hides every meeting', async () => {
+    await hideTownCouncil(await show('/'));
+    await screen.findByText('Your meeting filter hides 1 meeting.');
+    expect(screen.queryByText('No meetings in the selected period')).not.toBeOnTheScreen();
+  });
+
   test('counts the tasks of a body that the filter hides', async () => {
     await hideTownCouncil(await show('/'));
     await screen.findByText('Your meeting filter hides 1 meeting.');

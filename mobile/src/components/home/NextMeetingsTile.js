@@ -12,6 +12,7 @@ import { Tile, TileHead } from './Tile.js';
 
 export function NextMeetingsTile({ meetings, hiddenCount, today }) {
   const { t } = useTranslation();
+  const areAllHidden = meetings.length === 0 && hiddenCount > 0;
   return (
     <Tile accent={SECTIONS.meetings.accent} style={styles.tile}>
       <TileHead {...SECTIONS.meetings} title={t('council.nextMeetings')}>
@@ -21,12 +22,14 @@ export function NextMeetingsTile({ meetings, hiddenCount, today }) {
           onPress={() => router.navigate(ROUTES.meetings())}
         />
       </TileHead>
-      <Group>
-        {meetings.map((meeting) => (
-          <MeetingRow key={meeting.id} meeting={meeting} today={today} />
-        ))}
-        {meetings.length === 0 ? <NoMeetings /> : null}
-      </Group>
+      {areAllHidden ? null : (
+        <Group>
+          {meetings.map((meeting) => (
+            <MeetingRow key={meeting.id} meeting={meeting} today={today} />
+          ))}
+          {meetings.length === 0 ? <NoMeetings /> : null}
+        </Group>
+      )}
       <FilterNotice what="meetings" count={hiddenCount} />
     </Tile>
   );
