@@ -89,6 +89,7 @@ export default [
     languageOptions: { ecmaVersion: 'latest' },
     settings: { 'import/resolver': { node: { preserveSymlinks: false } } },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-empty': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],

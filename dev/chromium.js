@@ -7,7 +7,8 @@ export function chromiumOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ||
     NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }

@@ -23,12 +23,13 @@ export async function fingersOn(page) {
     await touch('touchStart', at(0));
     for (let step = 1; step <= steps; step += 1) await touch('touchMove', at(step / steps), 0.008);
     await whileDown?.();
-    if (!flings)
+    if (!flings) {
       await touch(
         'touchMove',
         at(1).map(({ x, y }) => ({ x: x + 0.1, y })),
         0.2,
       );
+    }
     await touch('touchEnd', [], 0.001);
   }
 

@@ -1,6 +1,7 @@
 // A small council for the app's tests, dated from now. Anna and Ben are in one group and Clara in
 // another. All sit on the town council; only Anna sits on the building committee too.
 import { createTablet, PASSWORD } from './createTablet.js';
+import { writeNote } from './inspectTablet.js';
 import { startCouncil } from './startCouncil.js';
 
 export const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
@@ -68,9 +69,9 @@ const task = (id, type, title, documentId) => ({
   usernames: ['anna', 'ben'],
 });
 
-export const SIGN_TASK = task('sign', 'cosign', 'Co-sign the cycle path report', 'proposal');
+const SIGN_TASK = task('sign', 'cosign', 'Co-sign the cycle path report', 'proposal');
 export const VOTE_TASK = task('vote', 'circulation', 'Vote on the route', 'map');
-export const MINUTES_TASK = task('approve', 'minutesApproval', 'Approve the minutes', 'minutes');
+const MINUTES_TASK = task('approve', 'minutesApproval', 'Approve the minutes', 'minutes');
 
 export const ALLOWANCE_LINK = {
   id: 'allowance',
@@ -129,15 +130,4 @@ export async function syncedTablet(council, username = 'anna', options = {}) {
   return tablet;
 }
 
-/** Writes a margin note on the map, and gives its id. */
-export async function writeNote(tablet, text) {
-  const [{ checksum }] = await tablet.rows("SELECT checksum FROM documents WHERE id = 'map'");
-  const note = {
-    documentId: 'map',
-    documentChecksum: checksum,
-    page: 1,
-    type: 'margin',
-    color: 'yellow',
-  };
-  return tablet.services.notes.create({ ...note, rect: null, quote: null, text });
-}
+export const writeNoteOnMap = (tablet, text) => writeNote(tablet, 'map', text);

@@ -15,7 +15,7 @@ import {
   setUpTown,
   syncedTablet,
   syncFully,
-  writeNote,
+  writeNoteOnMap,
 } from '@margenda/dev/testing/town.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -114,7 +114,7 @@ test('acceptance check 4: a highlight and a margin note made offline survive a r
 
 test('acceptance check 5: pending notes are sent on reconnecting', async () => {
   const tablet = await offlineTablet();
-  await writeNote(tablet, 'Ask about lamps');
+  await writeNoteOnMap(tablet, 'Ask about lamps');
   showApp(tablet);
   await screen.findByText('1 pending upload');
 
@@ -126,7 +126,7 @@ test('acceptance check 5: pending notes are sent on reconnecting', async () => {
 
 test('acceptance check 6: a shared note reaches a member of the group, read-only', async () => {
   const annas = await syncedTablet(council);
-  await writeNote(annas, 'Ask about lamps');
+  await writeNoteOnMap(annas, 'Ask about lamps');
   await showViewer(annas, { documentId: 'map' });
   await tap('Notes');
   fireEvent(await screen.findByLabelText('Share with my group'), 'valueChange', true);

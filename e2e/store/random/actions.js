@@ -100,8 +100,9 @@ const ACTIONS = {
       `SELECT memberTasks.id, checksum FROM memberTasks JOIN papers ON papers.id = documentId
        WHERE isReady AND state IN ('open', 'rejectedByServer')`,
     );
-    if (task)
+    if (task) {
       await tablet.services.answers.give(task.id, { response, documentChecksum: task.checksum });
+    }
   },
 };
 

@@ -23,8 +23,9 @@ export function createLedger(server, devices) {
     for (const { tablet } of devices) {
       for (const { text } of await tablet.rows(
         'SELECT text FROM notes WHERE isOwn AND NOT deleted',
-      ))
+      )) {
         found.add(text);
+      }
     }
     const missing = [...owed].filter((text) => !found.has(text));
     if (missing.length === 0) return [];

@@ -1,11 +1,10 @@
 // The fixture is a tablet on which release 1.0.0 stored the demo council, with its keychain.
 // It is never written again: every later release has to open it.
-import { createHash } from 'node:crypto';
-import { cpSync, readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { cpSync } from 'node:fs';
 import { LOGINS } from '@margenda/dev/demo/logins.js';
 import { createTablet } from '@margenda/dev/testing/createTablet.js';
 import stored from '@margenda/dev/testing/fixtures/tablet-1.0.0.json';
+import { openedChecksum } from '@margenda/dev/testing/inspectTablet.js';
 import { search } from '../services/search/search.js';
 
 let tablet;
@@ -31,12 +30,9 @@ describe('after an upgrade from release 1.0.0', () => {
   });
 
   test('every paper opens byte for byte, the encrypted ones too', async () => {
-    const papers = await tablet.rows('SELECT checksum FROM papers WHERE isReady');
+    const papers = await tablet.rows('SELECT id, checksum FROM papers WHERE isReady');
     expect(papers).toHaveLength(stored.readyPaperCount);
-    for (const { checksum } of papers) {
-      const bytes = readFileSync(fileURLToPath(await tablet.services.papers.open(checksum)));
-      expect(createHash('sha256').update(bytes).digest('hex')).toBe(checksum);
-    }
+    for (const { id, checksum } of papers) expect(await openedChecksum(tablet, id)).toBe(checksum);
   });
 
   test('sent and unsent notes are kept', async () => {

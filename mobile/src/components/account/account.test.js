@@ -1,6 +1,6 @@
 import { createTablet, PASSWORD } from '@margenda/dev/testing/createTablet.js';
 import { showApp, tap, typeInto } from '@margenda/dev/testing/showApp.js';
-import { setUpTown, syncedTablet, writeNote } from '@margenda/dev/testing/town.js';
+import { setUpTown, syncedTablet, writeNoteOnMap } from '@margenda/dev/testing/town.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { ROUTES } from '../../config/routes.js';
@@ -76,7 +76,7 @@ describe('after the server has refused the saved password', () => {
   beforeEach(async () => {
     tablet = await syncedTablet(council);
     tablet.goOffline();
-    await writeNote(tablet, 'Ask about the bridge');
+    await writeNoteOnMap(tablet, 'Ask about the bridge');
     await council.setPassword('anna', NEW_PASSWORD);
     await tablet.restart();
     showApp(tablet);

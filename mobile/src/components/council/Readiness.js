@@ -4,8 +4,9 @@ import { Badge } from '../common/Badge.js';
 function PapersBadge({ paperCount, readyCount }) {
   const { t } = useTranslation();
   if (paperCount === 0) return <Badge label={t('council.noPapers')} />;
-  if (readyCount === paperCount)
+  if (readyCount === paperCount) {
     return <Badge label={t('council.readyOffline')} icon="checkmark-circle" accent="green" />;
+  }
   return (
     <Badge
       label={t('council.papersReady', { ready: readyCount, count: paperCount })}

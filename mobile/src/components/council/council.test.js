@@ -8,7 +8,7 @@ import {
   setUpTown,
   syncedTablet,
   syncFully,
-  writeNote,
+  writeNoteOnMap,
 } from '@margenda/dev/testing/town.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -171,7 +171,7 @@ describe('Agenda', () => {
   });
 
   test('marks the item that has a note', async () => {
-    await writeNote(await show('/agenda?meetingId=next'), 'Ask about lamps');
+    await writeNoteOnMap(await show('/agenda?meetingId=next'), 'Ask about lamps');
     expect(await row(/1 note$/)).toHaveTextContent(/Cycle path/);
   });
 

@@ -1,6 +1,6 @@
 import { MOBILE_DATA } from '@margenda/dev/stand-ins/network.js';
 import { showApp, tap, typeInto } from '@margenda/dev/testing/showApp.js';
-import { setUpTown, syncedTablet, writeNote } from '@margenda/dev/testing/town.js';
+import { setUpTown, syncedTablet, writeNoteOnMap } from '@margenda/dev/testing/town.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const council = setUpTown();
@@ -74,7 +74,7 @@ describe('Settings', () => {
   test('Wi-Fi only holds a note back until mobile data is allowed, and only that once', async () => {
     await tablet.services.settings.update({ wifiOnly: true });
     tablet.goOffline();
-    await writeNote(tablet, 'Ask about the bridge');
+    await writeNoteOnMap(tablet, 'Ask about the bridge');
     tablet.adapters.network.set(MOBILE_DATA);
     await tap('Use mobile data this once');
     await waitFor(() => expect(tablet.state.uploads.get().pendingNotes).toBe(0));
@@ -107,7 +107,7 @@ describe('Settings', () => {
 
   test('signing out first sends what waits', async () => {
     tablet.goOffline();
-    await writeNote(tablet, 'Ask about the bridge');
+    await writeNoteOnMap(tablet, 'Ask about the bridge');
     await council.setFaults([{ path: '/', fault: 'unavailable' }]);
     tablet.goOnline();
     await tablet.services.sync.run();
@@ -118,8 +118,8 @@ describe('Settings', () => {
 
   test('signing out offline names what would be lost, and asks', async () => {
     tablet.goOffline();
-    await writeNote(tablet, 'Ask about the bridge');
-    await writeNote(tablet, 'And about the cost');
+    await writeNoteOnMap(tablet, 'Ask about the bridge');
+    await writeNoteOnMap(tablet, 'And about the cost');
     const [{ checksum }] = await tablet.rows("SELECT checksum FROM documents WHERE id = 'map'");
     await tablet.services.answers.give('vote', { response: 'yes', documentChecksum: checksum });
 
@@ -133,7 +133,7 @@ describe('Settings', () => {
 
   test('signing out need not wait for a server that never answers', async () => {
     tablet.goOffline();
-    await writeNote(tablet, 'Ask about the bridge');
+    await writeNoteOnMap(tablet, 'Ask about the bridge');
     await council.setFaults([{ path: '/', fault: 'hang' }]);
     tablet.goOnline();
     await tap(/Sign out/);

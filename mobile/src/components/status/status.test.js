@@ -1,7 +1,12 @@
 import { MOBILE_DATA } from '@margenda/dev/stand-ins/network.js';
 import { createTablet } from '@margenda/dev/testing/createTablet.js';
 import { showApp, tap } from '@margenda/dev/testing/showApp.js';
-import { NEXT_MEETING, setUpTown, syncedTablet, writeNote } from '@margenda/dev/testing/town.js';
+import {
+  NEXT_MEETING,
+  setUpTown,
+  syncedTablet,
+  writeNoteOnMap,
+} from '@margenda/dev/testing/town.js';
 import { screen } from '@testing-library/react-native';
 import { MINUTE } from '../../config/time.js';
 
@@ -62,7 +67,7 @@ describe('the sync strip', () => {
   test('opens a list of the notes that wait, and says why', async () => {
     const tablet = await syncedTablet(council);
     tablet.goOffline();
-    await writeNote(tablet, 'Ask about lamps');
+    await writeNoteOnMap(tablet, 'Ask about lamps');
     showApp(tablet);
     await tap('Offline · 1 note waiting to be sent');
     expect(await screen.findByText('Ask about lamps')).toBeVisible();

@@ -1,7 +1,7 @@
 import { cpSync, readdirSync } from 'node:fs';
 import { createTablet, PASSWORD } from '@margenda/dev/testing/createTablet.js';
 import { launchKillable } from '@margenda/dev/testing/launchKillable.js';
-import { setUpTown, syncedTablet, writeNote } from '@margenda/dev/testing/town.js';
+import { setUpTown, syncedTablet, writeNoteOnMap } from '@margenda/dev/testing/town.js';
 
 const council = setUpTown();
 
@@ -19,8 +19,9 @@ async function describeTablet(tablet) {
 function offlineCopyOf(original) {
   const copy = createTablet();
   cpSync(original.disk.folder, copy.disk.folder, { recursive: true });
-  for (const entry of original.adapters.secrets.entries)
+  for (const entry of original.adapters.secrets.entries) {
     copy.adapters.secrets.entries.set(...entry);
+  }
   copy.goOffline();
   return copy;
 }
@@ -49,7 +50,7 @@ const stagesOf = (findings) => findings.filter((found, step) => found !== findin
 async function tabletWithUnsentNote() {
   const tablet = await syncedTablet(council);
   tablet.goOffline();
-  await writeNote(tablet, 'Ask about the bridge');
+  await writeNoteOnMap(tablet, 'Ask about the bridge');
   return tablet;
 }
 

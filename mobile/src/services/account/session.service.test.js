@@ -2,7 +2,13 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createTablet, PASSWORD } from '@margenda/dev/testing/createTablet.js';
 import { startCouncil } from '@margenda/dev/testing/startCouncil.js';
-import { setUpTown, syncedTablet, syncFully, TOWN, writeNote } from '@margenda/dev/testing/town.js';
+import {
+  setUpTown,
+  syncedTablet,
+  syncFully,
+  TOWN,
+  writeNoteOnMap,
+} from '@margenda/dev/testing/town.js';
 import { waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 
@@ -81,7 +87,7 @@ describe('after the password was changed on the server while a note waited', () 
   beforeEach(async () => {
     tablet = await syncedTablet(council);
     tablet.goOffline();
-    await writeNote(tablet, 'Ask about the bridge');
+    await writeNoteOnMap(tablet, 'Ask about the bridge');
     await council.setPassword('anna', NEW_PASSWORD);
     tablet.goOnline();
     await tablet.services.sync.run();
@@ -272,7 +278,7 @@ describe('signing out', () => {
   test('leaves the running app as it is on a new tablet', async () => {
     await tablet.services.settings.update({ wifiOnly: true, biometric: true });
     tablet.goOffline();
-    await writeNote(tablet, 'Unsent');
+    await writeNoteOnMap(tablet, 'Unsent');
     tablet.services.connection.allowMobileDataOnce();
     await tablet.services.session.signOut();
     tablet.goOnline();

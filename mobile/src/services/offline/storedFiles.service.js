@@ -102,11 +102,12 @@ export function createStoredFiles({ adapters, db, keychain, searchIndex, reportP
     const expected = await db.read(listStoredFiles, digit);
 
     const missing = expected.filter((file) => !found.has(pathOf(file)));
-    if (missing.length > 0)
+    if (missing.length > 0) {
       await db.write(
         markFilesLost,
         missing.map((file) => file.checksum),
       );
+    }
     for (const file of expected) found.delete(pathOf(file));
     for (const stray of found) await files.remove(stray);
   }

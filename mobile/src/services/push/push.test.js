@@ -7,7 +7,7 @@ import {
   setUpTown,
   syncedTablet,
   syncFully,
-  writeNote,
+  writeNoteOnMap,
 } from '@margenda/dev/testing/town.js';
 import { waitFor } from '@testing-library/react-native';
 import { createRuntime } from '../../runtime.js';
@@ -92,7 +92,7 @@ describe('while the app is open', () => {
 
   test('the member’s own note is no news to them', async () => {
     const tablet = await syncedTablet(council);
-    await writeNote(tablet, 'Ask about the cost.');
+    await writeNoteOnMap(tablet, 'Ask about the cost.');
     await syncFully(tablet);
 
     tablet.push.emit();

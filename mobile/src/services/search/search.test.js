@@ -8,7 +8,7 @@ import {
   setUpTown,
   syncedTablet,
   syncFully,
-  writeNote,
+  writeNoteOnMap,
 } from '@margenda/dev/testing/town.js';
 import { countUnsearchable } from '../../db/search.js';
 import { search } from './search.js';
@@ -161,7 +161,7 @@ describe('following the store', () => {
 
   test('a note is found by what it says now', async () => {
     const tablet = await syncedTablet(council);
-    const noteId = await writeNote(tablet, 'Ask about lamps');
+    const noteId = await writeNoteOnMap(tablet, 'Ask about lamps');
     await find(tablet, 'lamps');
     await tablet.services.notes.edit(noteId, { text: 'Ask about benches' });
     expect([await find(tablet, 'lamps'), await find(tablet, 'benches')]).toMatchObject([
@@ -172,7 +172,7 @@ describe('following the store', () => {
 
   test('a deleted note is not found', async () => {
     const tablet = await syncedTablet(council);
-    await tablet.services.notes.remove(await writeNote(tablet, 'Ask about lamps'));
+    await tablet.services.notes.remove(await writeNoteOnMap(tablet, 'Ask about lamps'));
     expect(await find(tablet, 'lamps')).toEqual([]);
   });
 

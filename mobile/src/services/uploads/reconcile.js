@@ -34,8 +34,9 @@ function isMineLater(mine, theirs, now) {
 function decide(mine, theirs, now) {
   if (covers(theirs.edits, mine.edits)) return { winner: theirs, copy: null };
   if (covers(mine.edits, theirs.edits)) return { winner: mine, copy: null };
-  if (!isMineLater(mine, theirs, now))
+  if (!isMineLater(mine, theirs, now)) {
     return { winner: theirs, copy: conflictCopyOf(mine, theirs) };
+  }
   return {
     winner: { ...mine, edits: mergeEdits(mine.edits, theirs.edits) },
     copy: conflictCopyOf(theirs, mine),

@@ -41,8 +41,9 @@ export function createUploads(services) {
   }
 
   async function sendAnswers(signal) {
-    for (const answer of await db.read(listPendingAnswers))
+    for (const answer of await db.read(listPendingAnswers)) {
       await sendOne(sendAnswer, answer, signal);
+    }
   }
 
   /** True if one of them met a conflict. */

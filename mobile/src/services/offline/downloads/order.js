@@ -36,8 +36,9 @@ function placeByMeeting({ start, isSelected, isCancelled }, { today, nextMeeting
 function placeOf(use, outlook) {
   const request = outlook.requestedIds.indexOf(use.documentId);
   if (request >= 0) return { rank: RANKS.requested, turn: request };
-  if (use.isTaskOpen && use.deadline >= outlook.today)
+  if (use.isTaskOpen && use.deadline >= outlook.today) {
     return soonestFirst(RANKS.openTask, use.deadline);
+  }
   if (use.start && (use.start <= outlook.to || use.isOutdated)) return placeByMeeting(use, outlook);
   return use.isNews || use.deadline ? latestFirst(RANKS.past, use.publishedAt) : null;
 }
