@@ -3,7 +3,13 @@ import { newestPlaceOf } from './places.js';
 // Each search takes `{ terms, meetingId, limit }`: ?1 is meetingId, ?2 limit, then the spellings.
 const FIRST_SPELLING = 3;
 const spellingsIn = (terms) => [...new Set(terms.flat())];
-const valuesOf = ({ terms, meetingId = null, limit }) => [meetingId, limit, ...spellingsIn(terms)];
+// GLOB scans faster than instr(). Within brackets, its wildcards stand for themselves.
+const patternOf = (spelling) => `*${spelling.replace(/[*?[]/g, '[$&]')}*`;
+const valuesOf = ({ terms, meetingId = null, limit }) => [
+  meetingId,
+  limit,
+  ...spellingsIn(terms).map(patternOf),
+];
 
 /** Joins a condition on each spelling so that every term must occur, in one spelling or another. */
 const allTerms = (terms, conditionOf) =>
@@ -12,7 +18,7 @@ const allTerms = (terms, conditionOf) =>
 const holdsAll = (column, terms) =>
   allTerms(
     terms,
-    (spelling) => `instr(${column}, ?${FIRST_SPELLING + spellingsIn(terms).indexOf(spelling)})`,
+    (spelling) => `${column} GLOB ?${FIRST_SPELLING + spellingsIn(terms).indexOf(spelling)}`,
   );
 
 const matching = (source, terms) =>
@@ -80,7 +86,7 @@ function findPagesOfMeeting(sql, search) {
     `WITH inOrder AS MATERIALIZED (
        SELECT documentId, min(itemPosition) AS itemPosition, section, position
        FROM meetingDocuments WHERE meetingId = ?1 GROUP BY documentId)
-     SELECT pages.page, pages.text, ${DOCUMENT}, ${MEETING}
+     SELECT pages.page, pages.text, pages.folded, ${DOCUMENT}, ${MEETING}
      FROM inOrder
      CROSS JOIN documents ON documents.id = inOrder.documentId
      CROSS JOIN pages ON pages.checksum = documents.storedChecksum
@@ -95,12 +101,12 @@ function findPagesOfMeeting(sql, search) {
 function findPagesAnywhere(sql, search) {
   return sql.all(
     `WITH found AS MATERIALIZED (
-       SELECT pages.id, pages.checksum, pages.page, pages.text
+       SELECT pages.id, pages.checksum, pages.page, pages.text, pages.folded
        FROM pageTrigrams CROSS JOIN pages ON pages.id = pageTrigrams.rowid
        WHERE pageTrigrams MATCH ?${FIRST_SPELLING + spellingsIn(search.terms).length} AND ${holdsAll('pages.folded', search.terms)}
          AND EXISTS (SELECT 1 FROM documents WHERE storedChecksum = pages.checksum)
        ORDER BY pageTrigrams.rowid LIMIT ?2)
-     SELECT found.page, found.text, ${DOCUMENT}, ${MEETING}
+     SELECT found.page, found.text, found.folded, ${DOCUMENT}, ${MEETING}
      FROM found CROSS JOIN documents ON documents.storedChecksum = found.checksum ${joinMeetingOf('documents.id')}
      ORDER BY date DESC, documents.id, found.page LIMIT ?2`,
     [...valuesOf(search), allTerms(search.terms, trigramQuery)],

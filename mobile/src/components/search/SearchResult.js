@@ -12,8 +12,8 @@ import { Row } from '../common/Row.js';
 import { TextIcon } from '../common/TextIcon.js';
 import { itemLabelOf } from '../viewer/headingOf.js';
 
-function Snippet({ text, terms }) {
-  const parts = useMemo(() => snippetOf(text, terms), [text, terms]);
+function Snippet({ result, terms }) {
+  const parts = useMemo(() => snippetOf(result, terms), [result, terms]);
   return parts.map((part, index) => (
     <AppText key={index} style={part.isMatch ? styles.match : null}>
       {part.text}
@@ -42,7 +42,7 @@ export function SearchResult({ result, terms, onOpen }) {
     <Card>
       <Row
         leading={<TextIcon name={iconOf(result)} />}
-        title={<Snippet text={result.text} terms={terms} />}
+        title={<Snippet result={result} terms={terms} />}
         detail={where}
         trailing={null}
         onPress={() => onOpen(result)}

@@ -34,9 +34,8 @@ function phrasesOf(occurrencesByTerm) {
   });
 }
 
-/** Where in `text` these stretches of its folded form are, in order. */
-function unfoldRanges(text, foldedRanges) {
-  const ranges = mergeOverlaps(foldedRanges);
+/** Where in `text` these stretches of its folded form are. */
+function unfoldRanges(text, ranges) {
   const offsets = unfoldOffsets(
     text,
     ranges.flatMap(({ start, end }) => [start, end]),
@@ -44,14 +43,13 @@ function unfoldRanges(text, foldedRanges) {
   return ranges.map((_, index) => ({ start: offsets[2 * index], end: offsets[2 * index + 1] }));
 }
 
-/** Each `{ start, end }` where `text` holds the whole phrase or, failing that, one of its terms. */
-function findMatches(text, terms) {
-  const folded = foldWhole(text);
+/** Each `{ start, end }` where `folded` holds the whole phrase or, failing that, one of its terms. */
+function findMatches(folded, terms) {
   const occurrencesByTerm = terms.map((spellings) =>
     spellings.flatMap((spelling) => occurrencesOf(spelling, folded)),
   );
   const phrases = phrasesOf(occurrencesByTerm);
-  return unfoldRanges(text, phrases.length > 0 ? phrases : occurrencesByTerm.flat());
+  return mergeOverlaps(phrases.length > 0 ? phrases : occurrencesByTerm.flat());
 }
 
 /** "der" and "the" are on almost every line, so they point somewhere only if nothing else does. */
@@ -60,18 +58,26 @@ function tellingOf(matches) {
   return long.length > 0 ? long : matches;
 }
 
+/** Unfolding costs by the character, so matches far behind the snippet are left out. */
+function upToFirstSnippet(matches) {
+  const [first] = tellingOf(matches);
+  return matches.filter(({ start }) => start < first.end + 2 * SNIPPET_LENGTH);
+}
+
 /** The lines of a page that hold the query. */
 export function findLines({ text, lines }, query) {
-  const matchesByReading = readingsOf(query).map((terms) => findMatches(text, terms));
-  const matches = tellingOf(matchesByReading.find((found) => found.length > 0) ?? []);
+  const folded = foldWhole(text);
+  const matchesByReading = readingsOf(query).map((terms) => findMatches(folded, terms));
+  const best = matchesByReading.find((found) => found.length > 0) ?? [];
+  const matches = unfoldRanges(text, tellingOf(best));
   return lines.filter((line) =>
     matches.some(({ start, end }) => start < line.end && end > line.start),
   );
 }
 
 /** The words around the first telling match, as parts `{ text, isMatch }`. */
-export function snippetOf(text, terms) {
-  const matches = findMatches(text, terms);
+export function snippetOf({ text, folded = foldWhole(text) }, terms) {
+  const matches = unfoldRanges(text, upToFirstSnippet(findMatches(folded, terms)));
   const first = tellingOf(matches)[0] ?? { start: 0, end: 0 };
   const from = first.start <= SNIPPET_LEAD ? 0 : wordStartBefore(text, first.start - SNIPPET_LEAD);
   const limit = Math.max(from + SNIPPET_LENGTH, first.end + SNIPPET_LEAD);
@@ -81,7 +87,7 @@ export function snippetOf(text, terms) {
   const add = (part, isMatch) => parts.push({ text: part.replace(/\s+/g, ' '), isMatch });
   let done = from;
   if (from > 0) add('… ', false);
-  for (const { start, end } of matches.filter((match) => match.end <= to)) {
+  for (const { start, end } of matches.filter((match) => match.start >= from && match.end <= to)) {
     add(text.slice(done, start), false);
     add(text.slice(start, end), true);
     done = end;

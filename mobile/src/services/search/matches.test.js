@@ -3,7 +3,7 @@ import { fold } from './fold.js';
 import { findLines, snippetOf } from './matches.js';
 import { readingsOf } from './terms.js';
 
-const snippetFor = (text, query) => snippetOf(text, readingsOf(query)[0]);
+const snippetFor = (text, query) => snippetOf({ text }, readingsOf(query)[0]);
 const markedIn = (text, query) =>
   snippetFor(text, query)
     .filter((part) => part.isMatch)
