@@ -47,6 +47,13 @@ test('each sync refreshes the version of the server and the group of the member'
 });
 
 describe('the first sync', () => {
+  test('leaves the papers indexed by checksum', async () => {
+    const tablet = await syncedTablet(council);
+    expect(await tablet.rows("SELECT name FROM pragma_index_info('documentsByChecksum')")).toEqual([
+      { name: 'checksum' },
+    ]);
+  });
+
   test('counts what it has brought', async () => {
     const tablet = await syncedTablet(council);
     const [{ documentBytes }] = await tablet.rows(

@@ -127,6 +127,12 @@ export async function storeRecords(sql, page, novelty) {
   });
 }
 
+// Checksums are random, so each page of a sync rewrites their index all over. The first sync, during
+// which nothing looks a checksum up, builds it once at its end.
+export const dropChecksumIndex = (sql) => sql.exec('DROP INDEX IF EXISTS documentsByChecksum');
+export const buildChecksumIndex = (sql) =>
+  sql.exec('CREATE INDEX IF NOT EXISTS documentsByChecksum ON documents (checksum)');
+
 export async function deleteRecords(sql, table, ids) {
   const count = await runForListed(sql, `DELETE FROM ${table} WHERE id IN ${LISTED}`, ids);
   if (count > 0) sql.markChanged();

@@ -8,7 +8,13 @@ import {
   strikeOffMentioned,
 } from '../../db/fullPass.js';
 import { deleteOthersNotes } from '../../db/noteRows.js';
-import { deleteRecords, listUnknownIds, storeRecords } from '../../db/records.js';
+import {
+  buildChecksumIndex,
+  deleteRecords,
+  dropChecksumIndex,
+  listUnknownIds,
+  storeRecords,
+} from '../../db/records.js';
 import { takeServerNotes } from '../uploads/serverNotes.js';
 import { bringsNews, noveltyIn } from './novelty.js';
 import { movePosition, readPosition } from './position.js';
@@ -50,8 +56,10 @@ export async function storePage(sql, page, { from, memberId }) {
   const pass = { ...before, isFullPass: page.full || before.isFullPass };
   const hasNews =
     before.hasNews || (await bringsNews(sql, await withoutStrayNotes(sql, page), pass, memberId));
+  const isFirstSync = before.syncedAt === null;
 
   if (page.full) await beginFullPass(sql);
+  if (isFirstSync && page.full) await dropChecksumIndex(sql);
   await storeRemovals(sql, page.removed);
   await storeRecords(sql, page, noveltyIn(page, pass));
   await storeTasks(sql, page.tasks);
@@ -60,6 +68,7 @@ export async function storePage(sql, page, { from, memberId }) {
 
   await strikeOffMentioned(sql, page);
   if (pass.isFullPass && !page.hasMore) await resendUnmentionedNotes(sql);
+  if (isFirstSync && !page.hasMore) await buildChecksumIndex(sql);
   await movePosition(sql, {
     cursor: page.cursor,
     from,
