@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy.js';
+import { groupBy } from '@margenda/shared/groupBy.js';
 import { MEETINGS_WITH_BODIES, withReadiness } from './meetingLists.js';
 import { listPapersOf, PAPER } from './paperLists.js';
 

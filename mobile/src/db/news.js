@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy.js';
+import { groupBy } from '@margenda/shared/groupBy.js';
 import { PAPER } from './paperLists.js';
 
 export async function listNews(sql) {

@@ -1,5 +1,5 @@
+import { groupBy } from '@margenda/shared/groupBy.js';
 import { LISTED } from './batches.js';
-import { groupBy } from './groupBy.js';
 
 /** SQL for a column of `documentPlaces`, from the newest meeting that holds the document. */
 export const newestPlaceOf = (column, documentId) => `(

@@ -1,6 +1,6 @@
+import { groupBy } from '@margenda/shared/groupBy.js';
 import { useTranslation } from 'react-i18next';
 import { SECTIONS } from '../../config/sections.js';
-import { groupBy } from '../../db/groupBy.js';
 import { useMeetingWindow } from '../../hooks/useMeetingWindow.js';
 import { ColumnSections } from '../common/Column.js';
 import { EmptyState } from '../common/EmptyState.js';

@@ -1,6 +1,6 @@
+import { groupBy } from '@margenda/shared/groupBy.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { groupBy } from '../../db/groupBy.js';
 import { listMeetings } from '../../db/meetingLists.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useMeetingWindow } from '../../hooks/useMeetingWindow.js';

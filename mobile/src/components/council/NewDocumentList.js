@@ -1,6 +1,6 @@
+import { groupBy } from '@margenda/shared/groupBy.js';
 import { useTranslation } from 'react-i18next';
 import { SECTIONS } from '../../config/sections.js';
-import { groupBy } from '../../db/groupBy.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useServices } from '../../hooks/useRuntime.js';

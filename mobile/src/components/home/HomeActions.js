@@ -9,7 +9,7 @@ import { IconButton } from '../common/IconButton.js';
 
 export function HomeActions() {
   const { t } = useTranslation();
-  const { sync, reportProblem } = useServices();
+  const { sync } = useServices();
   const isSyncing = useSelector((state) => state.sync.isRunning);
   return (
     <>
@@ -26,11 +26,7 @@ export function HomeActions() {
           style={styles.spinner}
         />
       ) : (
-        <IconButton
-          icon="sync"
-          label={t('status.syncNow')}
-          onPress={() => sync.run().catch(reportProblem)}
-        />
+        <IconButton icon="sync" label={t('status.syncNow')} onPress={sync.run} />
       )}
     </>
   );

@@ -21,11 +21,11 @@ export function FailedPaper({ paper }) {
 
 export function RetryAllButton() {
   const { t } = useTranslation();
-  const { downloads, sync, reportProblem } = useServices();
+  const { downloads, sync } = useServices();
 
   function retryAll() {
     downloads.forgiveFailures();
-    sync.run().catch(reportProblem);
+    sync.run();
   }
 
   return <Button icon="refresh" label={t('status.waiting.retryAll')} onPress={retryAll} />;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useAction } from '../../hooks/useAction.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useServices } from '../../hooks/useRuntime.js';
 import { joinDetails } from '../../i18n/formats.js';
@@ -9,7 +8,6 @@ import { SPACE } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { Banner } from '../common/Banner.js';
 import { Button } from '../common/Button.js';
-import { ErrorBanner } from '../common/ErrorBanner.js';
 import { WifiHoldBanner } from '../settings/WifiHoldBanner.js';
 import { ProblemBanner } from './ProblemBanner.js';
 import { ProgressRing } from './ProgressRing.js';
@@ -24,15 +22,13 @@ const TONE_OF_OUTCOME = {
 function Interruption({ outcome }) {
   const { t } = useTranslation();
   const { sync } = useServices();
-  const resume = useAction(sync.run);
   const tone = TONE_OF_OUTCOME[outcome];
   return (
     <>
       {tone ? <Banner tone={tone} message={t(`status.firstSync.${outcome}`)} /> : null}
       <ProblemBanner />
       <WifiHoldBanner />
-      <ErrorBanner error={resume.error} />
-      <Button label={t('status.firstSync.continue')} onPress={resume.run} />
+      <Button label={t('status.firstSync.continue')} onPress={sync.run} />
     </>
   );
 }

@@ -7,7 +7,6 @@ import { selectObstacle } from '../../store/selectors.js';
 import { Banner } from '../common/Banner.js';
 import { ColumnSections } from '../common/Column.js';
 import { EmptyState } from '../common/EmptyState.js';
-import { ErrorBanner } from '../common/ErrorBanner.js';
 import { WifiHoldBanner } from '../settings/WifiHoldBanner.js';
 import { TaskCard } from '../workflows/TaskCard.js';
 import { FailedPaper, RetryAllButton } from './FailedPapers.js';
@@ -24,14 +23,11 @@ function Reason() {
 
   const retryAction = { label: t('common.retry'), onPress: retry.run, isBusy: retry.isBusy };
   return (
-    <>
-      <Banner
-        tone="warning"
-        message={t(`status.waiting.${obstacle}`)}
-        action={obstacle === 'unreachable' ? retryAction : null}
-      />
-      <ErrorBanner error={retry.error} />
-    </>
+    <Banner
+      tone="warning"
+      message={t(`status.waiting.${obstacle}`)}
+      action={obstacle === 'unreachable' ? retryAction : null}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../../db/groupBy.js';
+import { groupBy } from '@margenda/shared/groupBy.js';
 import { boxAround, centreOf, contains, growTo } from '../viewer/boxes.js';
 
 // Margin notes are pinned down the right margin. Both figures are in widths of the page.

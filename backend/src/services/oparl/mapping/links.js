@@ -1,18 +1,10 @@
+import { groupBy } from '@margenda/shared/groupBy.js';
 import { publicityOfItems } from './publicity.js';
 
 const liveByKey = ({ objects }) =>
   new Map(objects.filter(({ deleted }) => !deleted).map((object) => [object.key, object]));
 
-function groupBy(values, keyFor) {
-  const groups = new Map();
-  for (const value of values) {
-    const key = keyFor(value);
-    if (!key) continue;
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(value);
-  }
-  return groups;
-}
+const groupKeyed = (values, keyOf) => groupBy(values.filter(keyOf), keyOf);
 
 function withItems(meeting) {
   const publicity = publicityOfItems(meeting);
@@ -33,8 +25,8 @@ function withItems(meeting) {
 export function linkObjects(lists) {
   const meetings = liveByKey({ objects: lists.meetings.objects.map(withItems) });
   const items = [...meetings.values()].flatMap((meeting) => meeting.items);
-  const itemsByKey = groupBy(items, (item) => item.key);
-  const itemsByConsultation = groupBy(items, (item) => item.consultation?.key);
+  const itemsByKey = groupKeyed(items, (item) => item.key);
+  const itemsByConsultation = groupKeyed(items, (item) => item.consultation?.key);
 
   function stepsOf(consultation) {
     const linked = [

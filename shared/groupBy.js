@@ -1,4 +1,4 @@
-/** A Map from each key to its rows, both in their given order. Tablets lack `Map.groupBy`. */
+/** A Map from each key to its rows, in their given order. Tablets and Node 20 lack `Map.groupBy`. */
 export function groupBy(rows, keyOf) {
   const groups = new Map();
   for (const row of rows) {
